@@ -1,0 +1,4 @@
+export interface Clipboard {
+  /** Empty when nothing, or no text, was copied. */
+  read(): Promise<string>;
+}
