@@ -1,6 +1,6 @@
 import type {Box, RectMark} from '@/shared/drawing/drawing';
-import {filledRect, frame} from '@/shared/drawing/marks';
-import {printablePart} from './inkArea';
+import {frame} from '@/shared/drawing/marks';
+import {printableLines} from './inkArea';
 import type {PageSize} from './sheet';
 
 const OUTLINE_MM = 0.15;
@@ -10,9 +10,6 @@ const OUTLINE_MM = 0.15;
  * out, never moved inward, so every line that prints is a true edge.
  */
 export function cellOutlines(page: PageSize, cells: Box[]): RectMark[] {
-  return cells
-    .flatMap(cell => frame(cell, OUTLINE_MM))
-    .map(side => printablePart(page, side))
-    .filter(side => side.widthMm > 0 && side.heightMm > 0)
-    .map(side => filledRect(side, 'grey'));
+  const sides = cells.flatMap(cell => frame(cell, OUTLINE_MM, 'grey'));
+  return printableLines(page, sides);
 }

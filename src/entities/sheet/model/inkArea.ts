@@ -1,4 +1,4 @@
-import type {Box} from '@/shared/drawing/drawing';
+import type {Box, RectMark} from '@/shared/drawing/drawing';
 import {cellBox} from './cells';
 import {PAPER_SIZES, type PageSize, type SheetLayout} from './sheet';
 
@@ -40,6 +40,13 @@ export function printablePart(page: PageSize, box: Box): Box {
     widthMm: Math.max(rightMm - xMm, 0),
     heightMm: Math.max(bottomMm - yMm, 0),
   };
+}
+
+/** Cuts lines off at the margin, and drops those that lie wholly in it. */
+export function printableLines(page: PageSize, lines: RectMark[]): RectMark[] {
+  return lines
+    .map(line => ({...line, ...printablePart(page, line)}))
+    .filter(line => line.widthMm > 0 && line.heightMm > 0);
 }
 
 /** The part of a cell that may hold ink. */
