@@ -1,0 +1,4 @@
+<resources>
+    <color name="accent">#AEBBFF</color>
+    <color name="page">#0F131D</color>
+</resources>
