@@ -14,7 +14,7 @@ export interface Box extends Size {
   yMm: number;
 }
 
-/** A shaped word. Its position is the start of its baseline. */
+/** Shaped text. Its position is the start of its baseline. */
 export interface TextMark {
   kind: 'text';
   xMm: number;
@@ -27,6 +27,8 @@ export interface TextMark {
 
 /** Grey is for guides, such as cut lines. Labels are all black. */
 export type Ink = 'black' | 'grey';
+
+export const INK_LIGHTNESS: Record<Ink, number> = {black: 0, grey: 0.6};
 
 export interface RectMark extends Box {
   kind: 'rect';

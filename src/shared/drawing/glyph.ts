@@ -26,11 +26,11 @@ export interface InkBounds {
   bottomEm: number;
 }
 
-/** A word after shaping, at no particular size. */
+/** Text after shaping, at no particular size. */
 export interface GlyphRun {
   glyphs: PlacedGlyph[];
   advanceEm: number;
   ink: InkBounds;
-  /** The word's letters that no font has. They are left blank. */
+  /** The letters that no font has. They are left blank. */
   missing: string[];
 }
