@@ -1,0 +1,57 @@
+import {isStickerSized} from '@/entities/sheet/model/stickerSize';
+import type {Box, Size} from '@/shared/drawing/drawing';
+import type {Label} from './label';
+import type {LabelKit} from './labelKit';
+import type {DrawnLabel} from './labelWarning';
+import {composeLabel} from './layout/composeLabel';
+import {formatFor, receiptFormatFor} from './layout/labelFormat';
+
+/** The blank rim, which also forgives a printer that is slightly off. */
+const PADDING = {shareOfShortSide: 0.06, leastMm: 1, mostMm: 8};
+/** Above and below a receipt label. The printer's own margins pad its sides. */
+const RECEIPT_PADDING_MM = 2;
+
+export interface LabelStock extends Size {
+  /** A thermal printer's dot. The QR code's modules are then whole dots. */
+  dotMm?: number;
+}
+
+/** The part of a label inside its blank rim. */
+export function paddedBox({xMm, yMm, widthMm, heightMm}: Box): Box {
+  const idealMm = Math.min(widthMm, heightMm) * PADDING.shareOfShortSide;
+  const rimMm = Math.min(Math.max(idealMm, PADDING.leastMm), PADDING.mostMm);
+  return {
+    xMm: xMm + rimMm,
+    yMm: yMm + rimMm,
+    widthMm: Math.max(widthMm - 2 * rimMm, 0),
+    heightMm: Math.max(heightMm - 2 * rimMm, 0),
+  };
+}
+
+/** Ink stays in `area`, which is measured from the label's top left corner. */
+export function drawLabel(
+  label: Label,
+  {widthMm, heightMm, dotMm}: LabelStock,
+  kit: LabelKit,
+  area = paddedBox({xMm: 0, yMm: 0, widthMm, heightMm}),
+): DrawnLabel {
+  const hasFooter = !isStickerSized(widthMm, heightMm);
+  const space = {area, format: formatFor(area), hasFooter, dotMm};
+  const {marks, warnings} = composeLabel(label, space, kit);
+  return {drawing: {widthMm, heightMm, marks}, warnings};
+}
+
+/** A label as wide as the printer prints, and as long as its text needs. */
+export function drawReceiptLabel(
+  label: Label,
+  {widthMm, dotMm}: {widthMm: number; dotMm: number},
+  kit: LabelKit,
+): DrawnLabel {
+  const area = {xMm: 0, yMm: RECEIPT_PADDING_MM, widthMm, heightMm: Infinity};
+  const format = receiptFormatFor(widthMm);
+  const part = composeLabel(label, {area, format, hasFooter: true, dotMm}, kit);
+  const lengthMm = part.heightMm + 2 * RECEIPT_PADDING_MM;
+  const heightMm = Math.ceil(lengthMm / dotMm) * dotMm;
+  const {marks, warnings} = part;
+  return {drawing: {widthMm, heightMm, marks}, warnings};
+}

@@ -1,0 +1,80 @@
+import type {AddressText} from '@/entities/address/model/address';
+import type {Mark, Size} from '@/shared/drawing/drawing';
+import {shrunkToWidth, type TextStyle} from '@/shared/drawing/text/setLine';
+import type {Phrase, TextColumn} from '@/shared/drawing/text/textColumn';
+import type {Typesetter} from '@/shared/drawing/text/typesetter';
+import {formatPhone} from '@/shared/lib/format';
+import {linePhrases, type Flow} from './addressPhrases';
+import {MIN_ADDRESS_PT} from './labelFormat';
+import type {Parcel} from './paymentBox';
+import type {QrPlan} from './qrPlan';
+
+/** Multiples of the address's type size. A long name gives up its extra size first. */
+const NAME_SIZE = {most: 1.3, least: 1.05};
+const SMALL_PRINT_SIZE = 0.65;
+
+/** One way to set the receiver's part of a label, which may or may not fit. */
+export interface ReceiverPlan {
+  typesetter: Typesetter;
+  room: Size;
+  address: AddressText;
+  parcel: Parcel;
+  note: string;
+  qr: QrPlan | null;
+  flow: Flow;
+  sizePt: number;
+}
+
+export interface SetReceiver {
+  marks: Mark[];
+  heightMm: number;
+  /** A line had to break somewhere other than at a comma. */
+  brokePhrase: boolean;
+}
+
+export function phoneText({phone}: AddressText): string {
+  return phone && `Ph ${formatPhone(phone)}`;
+}
+
+export function smallPrint(addressPt: number): TextStyle {
+  const sizePt = Math.max(addressPt * SMALL_PRINT_SIZE, MIN_ADDRESS_PT);
+  return {sizePt, weight: 'regular'};
+}
+
+function addName(column: TextColumn, plan: ReceiverPlan): void {
+  const {name} = plan.address;
+  const largest: TextStyle = {
+    sizePt: plan.sizePt * NAME_SIZE.most,
+    weight: 'bold',
+  };
+  const oneLine = shrunkToWidth(plan.typesetter, name, largest, column.widthMm);
+  const sizePt = Math.max(oneLine.sizePt, plan.sizePt * NAME_SIZE.least);
+  column.addText(name, {sizePt, weight: 'bold'});
+}
+
+/** The name, the street and the town, with `ending` following on from the state. */
+export function addAddress(
+  column: TextColumn,
+  plan: ReceiverPlan,
+  ending: Phrase[] = [],
+): void {
+  const {line1, line2, city, state} = plan.address;
+  const phrasesOf = (...lines: string[]): Phrase[] =>
+    linePhrases(lines, {sizePt: plan.sizePt, weight: 'regular'}, plan.flow);
+
+  addName(column, plan);
+  if (plan.flow === 'run-on') {
+    column.addParagraph([...phrasesOf(line1, line2, city, state), ...ending]);
+    return;
+  }
+  column.addParagraph(phrasesOf(line1));
+  column.addParagraph(phrasesOf(line2));
+  column.addParagraph([...phrasesOf(city, state), ...ending]);
+}
+
+export function addNote(column: TextColumn, plan: ReceiverPlan): void {
+  if (plan.note) {
+    const style = smallPrint(plan.sizePt);
+    column.addParagraph(linePhrases([`Note: ${plan.note}`], style, 'run-on'));
+  }
+}

@@ -1,0 +1,87 @@
+import {MM_PER_PT, type Drawing} from '@/shared/drawing/drawing';
+import {shiftMarks} from '@/shared/drawing/marks';
+import {shrunkToWidth, type TextStyle} from '@/shared/drawing/text/setLine';
+import {TextColumn} from '@/shared/drawing/text/textColumn';
+import {MIN_ADDRESS_PT} from './labelFormat';
+import {drawPaymentBox} from './paymentBox';
+import {qrClearanceMm, qrMarks} from './qrPlan';
+import {
+  addAddress,
+  addNote,
+  phoneText,
+  smallPrint,
+  type ReceiverPlan,
+  type SetReceiver,
+} from './receiver';
+
+/** Multiples of the address's type size. */
+const PIN_SIZE = 2;
+const SPACE_BEFORE_TO = 0.3;
+/** Narrower labels have no room to spare for the words "To" and "PIN". */
+const MIN_CAPTIONED_WIDTH_MM = 80;
+
+function hasCaptions({room}: ReceiverPlan): boolean {
+  return room.widthMm >= MIN_CAPTIONED_WIDTH_MM;
+}
+
+/** The PIN over the phone number, standing level with the foot of the QR code. */
+function drawPinRow(plan: ReceiverPlan): Drawing {
+  const {typesetter, room, address, qr, sizePt} = plan;
+  const widthMm = room.widthMm - qrClearanceMm(qr);
+  const column = new TextColumn(typesetter, {widthAt: () => widthMm});
+
+  function addOnOneLine(text: string, style: TextStyle): void {
+    const fittedPt = shrunkToWidth(typesetter, text, style, widthMm).sizePt;
+    column.addText(text, {
+      ...style,
+      sizePt: Math.max(fittedPt, MIN_ADDRESS_PT),
+    });
+  }
+
+  if (address.pin && hasCaptions(plan)) {
+    column.addText('PIN', smallPrint(sizePt));
+  }
+  addOnOneLine(address.pin, {sizePt: sizePt * PIN_SIZE, weight: 'bold'});
+  addOnOneLine(phoneText(address), {sizePt, weight: 'regular'});
+
+  const {sideMm = 0, quietMm = 0} = qr ?? {};
+  const footMm = Math.max(column.heightMm, quietMm + sideMm);
+  return {
+    widthMm: room.widthMm,
+    heightMm: footMm + quietMm,
+    marks: [
+      ...shiftMarks(column.marks, 0, footMm - column.heightMm),
+      ...qrMarks(qr, room.widthMm, footMm - sideMm),
+    ],
+  };
+}
+
+/** For large labels and receipts: the address, then the PIN beside the QR code. */
+export function setTallReceiver(plan: ReceiverPlan): SetReceiver {
+  const {typesetter, room, sizePt} = plan;
+  const column = new TextColumn(typesetter, {widthAt: () => room.widthMm});
+  const box = drawPaymentBox(typesetter, plan.parcel, sizePt, room.widthMm);
+  column.skip(box.heightMm);
+  if (hasCaptions(plan)) {
+    column.skip(box.heightMm > 0 ? SPACE_BEFORE_TO * sizePt * MM_PER_PT : 0);
+    column.addText('To', smallPrint(sizePt));
+  }
+  addAddress(column, plan);
+  addNote(column, plan);
+
+  // On a label the row stands at the foot, so a sorter finds every PIN in one place.
+  const pinRow = drawPinRow(plan);
+  const neededMm = column.heightMm + pinRow.heightMm;
+  const heightMm = Number.isFinite(room.heightMm)
+    ? Math.max(neededMm, room.heightMm)
+    : neededMm;
+  return {
+    marks: [
+      ...box.marks,
+      ...column.marks,
+      ...shiftMarks(pinRow.marks, 0, heightMm - pinRow.heightMm),
+    ],
+    heightMm,
+    brokePhrase: column.brokePhrase,
+  };
+}
