@@ -1,0 +1,119 @@
+import * as v from 'valibot';
+import {
+  DEFAULT_LABEL_OPTIONS as DEFAULTS,
+  ITEM_TEXT_POSITIONS,
+  MAX_COD_RUPEES,
+  MAX_ITEM_TEXT_PT,
+  MIN_ITEM_TEXT_PT,
+  QR_MODES,
+  type Label,
+  type Payment,
+} from '@/entities/label/model/label';
+import {
+  MAX_OFFSET_MM,
+  MAX_SCALE,
+  MIN_SCALE,
+} from '@/entities/sheet/model/correction';
+import {integerBetween} from '@/shared/storage/schemas';
+
+function numberBetween(min: number, max: number): v.GenericSchema<number> {
+  return v.pipe(v.number(), v.minValue(min), v.maxValue(max));
+}
+
+function paymentOf(
+  prepaid: boolean,
+  rupees?: number | null,
+): Payment | undefined {
+  if (rupees) {
+    return {kind: 'cod', rupees};
+  }
+  return prepaid ? {kind: 'prepaid'} : undefined;
+}
+
+const text = v.nullish(v.pipe(v.string(), v.trim()), '');
+const offset = v.nullish(numberBetween(-MAX_OFFSET_MM, MAX_OFFSET_MM), 0);
+const scale = v.nullish(numberBetween(MIN_SCALE, MAX_SCALE), 1);
+
+const address = v.object({
+  name: text,
+  line1: text,
+  line2: text,
+  city: text,
+  state: text,
+  pin: text,
+  phone: text,
+  lat: v.nullish(numberBetween(-90, 90), () => undefined),
+  lng: v.nullish(numberBetween(-180, 180), () => undefined),
+});
+
+const addressRow = v.pipe(
+  v.object({
+    address,
+    codRupees: v.nullish(integerBetween(1, MAX_COD_RUPEES)),
+    prepaid: v.nullish(v.boolean(), false),
+    orderRef: text,
+    note: text,
+  }),
+  v.check(
+    row => !(row.prepaid && row.codRupees),
+    'It cannot be both prepaid and COD',
+  ),
+  v.transform((row): Label => ({
+    kind: 'address',
+    snapshot: {...row.address, doubts: []},
+    payment: paymentOf(row.prepaid, row.codRupees),
+    orderRef: row.orderRef,
+    note: row.note,
+  })),
+);
+
+const itemRow = v.pipe(
+  v.object({item: v.pipe(v.string(), v.trim(), v.nonEmpty('It is empty'))}),
+  v.transform(({item}): Label => ({kind: 'item', text: item})),
+);
+
+const row = v.lazy(input =>
+  input instanceof Object && 'item' in input ? itemRow : addressRow,
+);
+
+const jobSchema = v.object({
+  sheet: v.string(),
+  rows: v.pipe(v.array(row), v.nonEmpty('There is nothing to print')),
+  start: v.nullish(v.number(), 1),
+  offsetXmm: offset,
+  offsetYmm: offset,
+  scaleX: scale,
+  scaleY: scale,
+  cutLines: v.nullish(v.boolean(), false),
+  qr: v.nullish(v.picklist(QR_MODES), DEFAULTS.qrMode),
+  from: v.nullish(address, null),
+  logo: text,
+  itemTextPt: v.nullish(
+    integerBetween(MIN_ITEM_TEXT_PT, MAX_ITEM_TEXT_PT),
+    DEFAULTS.itemTextPt,
+  ),
+  itemTextPos: v.nullish(v.picklist(ITEM_TEXT_POSITIONS), DEFAULTS.itemTextPos),
+});
+
+export type PrintJob = v.InferOutput<typeof jobSchema>;
+
+/** "row 2, address, pin", with rows counted from 1. */
+function placeOf({path}: v.BaseIssue<unknown>): string {
+  const keys = path?.map(({key}) => (typeof key === 'number' ? key + 1 : key));
+  return keys?.join(', ').replace('rows, ', 'row ') ?? 'the file';
+}
+
+export function parsePrintJob(json: string): PrintJob {
+  const result = v.safeParse(
+    v.pipe(v.string(), v.parseJson(), jobSchema),
+    json,
+    {abortEarly: true},
+  );
+  if (!result.success) {
+    const [issue] = result.issues;
+    throw new Error(
+      `The job is not valid at ${placeOf(issue)}. ${issue.message}.`,
+    );
+  }
+  return result.output;
+}
