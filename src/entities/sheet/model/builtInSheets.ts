@@ -71,3 +71,7 @@ function groupByCount(sheets: readonly Sheet[]): SheetGroup[] {
 }
 
 export const BUILT_IN_GROUPS = groupByCount(BUILT_IN_SHEETS);
+
+export function isOtherMake(sheet: Sheet): boolean {
+  return BUILT_IN_GROUPS.some(({otherMakes}) => otherMakes.includes(sheet));
+}

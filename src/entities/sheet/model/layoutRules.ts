@@ -1,12 +1,12 @@
-import {gridBox} from '@/entities/sheet/model/cells';
-import {roundTo} from '@/entities/sheet/model/millimetres';
+import {gridBox} from './cells';
+import {roundTo} from './millimetres';
 import {
   PAPER_SIZES,
   PAPERS,
   type PageSize,
   type Paper,
   type SheetLayout,
-} from '@/entities/sheet/model/sheet';
+} from './sheet';
 
 export type Measure = keyof SheetLayout;
 
@@ -65,12 +65,13 @@ export function centredMargins(
   };
 }
 
-export function paperOf({pageWmm, pageHmm}: PageSize): Paper {
+export function isSamePage(a: PageSize, b: PageSize): boolean {
+  return a.pageWmm === b.pageWmm && a.pageHmm === b.pageHmm;
+}
+
+export function paperOf(page: PageSize): Paper {
   const named = PAPERS.find(
-    paper =>
-      paper !== 'custom' &&
-      PAPER_SIZES[paper].pageWmm === pageWmm &&
-      PAPER_SIZES[paper].pageHmm === pageHmm,
+    paper => paper !== 'custom' && isSamePage(PAPER_SIZES[paper], page),
   );
   return named ?? 'custom';
 }

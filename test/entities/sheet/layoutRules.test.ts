@@ -7,7 +7,7 @@ import {
   fitsPage,
   overhangOf,
   paperOf,
-} from '@/features/sheet-editor/model/layoutRules';
+} from '@/entities/sheet/model/layoutRules';
 
 const TWELVE = builtInSheet('a4-12');
 

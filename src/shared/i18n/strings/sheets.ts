@@ -1,0 +1,57 @@
+const en = {
+  mm: 'mm',
+  size: '{{width}} × {{height}} mm',
+  perSheet: '{{labels}} per sheet',
+  wholePage: '{{paper}} page',
+  paper: {A4: 'A4', A5: 'A5', '4x6': '4 × 6 in', custom: '{{size}} page'},
+  sameSizeAs: 'same size as {{brands}}',
+  otherMakes_one: '{{count}} other make of {{labels}}',
+  otherMakes_other: '{{count}} other makes of {{labels}}',
+  section: {
+    custom: 'Your sheets',
+    labels: 'A4 label sheets',
+    stickers: 'Small stickers, for a name or a note',
+    wholePage: 'One label a page',
+  },
+  aligned: 'Aligned',
+  notAligned: 'Not aligned',
+  crowded:
+    'This correction takes the print very near the paper’s {{where}}. A printer may cut it off or shrink the page, so try plain paper first.',
+  edge: {
+    left: 'left edge',
+    right: 'right edge',
+    top: 'top edge',
+    bottom: 'bottom edge',
+    several: 'edges',
+  },
+};
+
+const hi: typeof en = {
+  mm: 'mm',
+  size: '{{width}} × {{height}} mm',
+  perSheet: '{{labels}} लेबल की शीट',
+  wholePage: '{{paper}} पेज',
+  paper: {A4: 'A4', A5: 'A5', '4x6': '4 × 6 इंच', custom: '{{size}} पेज'},
+  sameSizeAs: '{{brands}} जितना साइज़',
+  otherMakes_one: '{{labels}} लेबल की {{count}} और शीट',
+  otherMakes_other: '{{labels}} लेबल की {{count}} और शीटें',
+  section: {
+    custom: 'आपकी शीटें',
+    labels: 'A4 लेबल शीट',
+    stickers: 'छोटे स्टिकर, नाम या नोट के लिए',
+    wholePage: 'एक पेज पर एक लेबल',
+  },
+  aligned: 'अलाइन है',
+  notAligned: 'अलाइन नहीं',
+  crowded:
+    'इस सुधार से छपाई काग़ज़ के {{where}} के बहुत पास आ जाती है। प्रिंटर उसे काट सकता है या पेज छोटा कर सकता है, इसलिए पहले सादे काग़ज़ पर देख लें।',
+  edge: {
+    left: 'बाएँ किनारे',
+    right: 'दाएँ किनारे',
+    top: 'ऊपरी किनारे',
+    bottom: 'निचले किनारे',
+    several: 'किनारों',
+  },
+};
+
+export const sheets = {en, hi};
