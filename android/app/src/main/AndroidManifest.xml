@@ -62,7 +62,6 @@
         tools:targetApi="s">
         <activity
             android:name=".MainActivity"
-            android:theme="@style/LaunchTheme"
             android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
             android:launchMode="singleTask"
             android:screenOrientation="portrait"

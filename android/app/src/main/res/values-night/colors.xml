@@ -1,4 +1,3 @@
 <resources>
     <color name="accent">#AEBBFF</color>
-    <color name="page">#0F131D</color>
 </resources>

@@ -2,12 +2,10 @@
 
     <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
         <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
-        <item name="android:windowBackground">@color/page</item>
         <item name="colorPrimary">@color/brand</item>
         <item name="colorAccent">@color/accent</item>
-    </style>
 
-    <style name="LaunchTheme" parent="AppTheme">
+        <!-- The launch screen stays until the app draws over it. -->
         <item name="android:windowBackground">@drawable/launch_screen</item>
         <item name="android:statusBarColor">@color/brand</item>
         <item name="android:navigationBarColor">@color/brand</item>
