@@ -1,5 +1,6 @@
 import {appendFile, readFile, writeFile} from '@dr.pogodin/react-native-fs';
 import {fromBase64, toBase64} from '@exodus/bytes/base64.js';
+import {splitBytes} from '@/shared/lib/bytes';
 
 /**
  * Bytes reach native code as text, which is copied on the way. In one piece, a
@@ -16,8 +17,7 @@ export async function writeBytes(
   bytes: Uint8Array,
 ): Promise<void> {
   await writeFile(path, '', 'base64');
-  for (let start = 0; start < bytes.length; start += WRITE_CHUNK_BYTES) {
-    const chunk = bytes.subarray(start, start + WRITE_CHUNK_BYTES);
+  for (const chunk of splitBytes(bytes, WRITE_CHUNK_BYTES)) {
     await appendFile(path, toBase64(chunk), 'base64');
   }
 }
