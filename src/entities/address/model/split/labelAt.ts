@@ -1,0 +1,154 @@
+import {createLexicon, termsOf, wordSet} from '../lexicon';
+import {LABEL_QUALIFIERS, LABELS, type LabelKind} from '../words/labelWords';
+import {
+  endsLine,
+  isFree,
+  isRun,
+  lastOf,
+  startsLine,
+  wordsWhile,
+  type Message,
+  type Run,
+  type Word,
+} from './message';
+import {endsPhrase, startsPhrase} from './phrases';
+import {isAddressWord, isNumber, isOpener, isProper} from './wordKinds';
+
+export interface Label {
+  kind: LabelKind;
+  words: Run;
+}
+
+const HEADS = createLexicon(
+  LABELS.map(([kind, list]) => [kind, termsOf(list)]),
+);
+const QUALIFIERS = wordSet(LABEL_QUALIFIERS);
+
+const INSIDE_LABEL = /^[ ./&+*_']*$|^-$/;
+const COLON = /^[^\n,]*[:=]/;
+const DASH_OR_ARROW = /^[^\n,]*(?:[-\t>;?]|\.\.|__)/;
+const MOST_LABEL_WORDS = 8;
+const MOST_HINT_WORDS = 12;
+/** "Ph 2" is a phase; a phone or a PIN has more digits than any house or sector. */
+const FEWEST_DIGITS = 5;
+
+/** "Full address with PIN code" is one label, and its first head gives its kind. */
+function readLabel(message: Message, first: Word): Label | null {
+  const opensPhrase = startsPhrase(message, first);
+  const reach = wordsWhile(
+    message.words,
+    first.index,
+    (word, count) =>
+      count === 0 ||
+      (count < MOST_LABEL_WORDS &&
+        isFree(word) &&
+        INSIDE_LABEL.test(word.before)),
+  );
+  let kind: LabelKind | undefined;
+  let length = 0;
+  for (let word = reach[0]; word; word = reach[length]) {
+    const head = HEADS.matchAt(reach, length);
+    // In "Model Town Pin: 124001", the town is no part of the label.
+    if (head && (opensPhrase || (kind ?? head.meaning) === head.meaning)) {
+      kind ??= head.meaning;
+      length += head.length;
+    } else if (
+      QUALIFIERS.has(word.key) &&
+      (kind || opensPhrase || !isAddressWord(word))
+    ) {
+      length += 1;
+    } else {
+      break;
+    }
+  }
+  const words = reach.slice(0, length);
+  return kind && isRun(words) ? {kind, words} : null;
+}
+
+/** A form's own hint, as in "Mobile (10 digits):". */
+function hintAfter({words}: Message, last: Word): Word[] {
+  if (!last.after.includes('(') || COLON.test(last.after)) {
+    return [];
+  }
+  const hint = wordsWhile(
+    words,
+    last.index + 1,
+    (word, count) =>
+      count < MOST_HINT_WORDS &&
+      !startsLine(word) &&
+      !word.before.includes(')'),
+  );
+  const end = hint.at(-1)?.after ?? '';
+  return end.includes(')') && (COLON.test(end) || DASH_OR_ARROW.test(end))
+    ? hint
+    : [];
+}
+
+function isLongNumberAt({words}: Message, start: number): boolean {
+  const groups = wordsWhile(
+    words,
+    start,
+    (word, count) =>
+      count < FEWEST_DIGITS && isNumber(word) && !word.before.includes(','),
+  );
+  return groups.map(group => group.text).join('').length >= FEWEST_DIGITS;
+}
+
+/** Most label words also occur in addresses, so each kind needs its own proof. */
+function isUsedAsLabel(message: Message, {kind, words}: Label): boolean {
+  const last = lastOf(words);
+  const next = message.words[last.index + 1];
+  const opensPhrase = startsPhrase(message, words[0]);
+  const hasColon = COLON.test(last.after);
+  const isMarked = hasColon || (opensPhrase && DASH_OR_ARROW.test(last.after));
+  const fillsLine = startsLine(words[0]) && endsLine(last);
+  const isBareNumber =
+    next !== undefined &&
+    !endsLine(last) &&
+    isNumber(next) &&
+    endsPhrase(message, next);
+  switch (kind) {
+    case 'name':
+    case 'surname':
+    case 'address':
+      return true;
+    case 'pin':
+    case 'phone':
+      return (
+        hasColon ||
+        fillsLine ||
+        isLongNumberAt(message, last.index + 1) ||
+        (isMarked && !isNumber(next))
+      );
+    case 'to':
+      return isMarked || startsLine(words[0]);
+    case 'from':
+      return isMarked || fillsLine || (startsLine(words[0]) && isProper(next));
+    case 'printed':
+      return isMarked || words.some(word => HEADS.find(word.key) === 'name');
+    case 'other':
+      return isMarked && opensPhrase;
+    case 'landmark':
+      return isMarked || fillsLine || isOpener(next);
+    case 'part':
+      return isMarked && opensPhrase && !isBareNumber;
+    case 'city':
+    case 'state':
+      return (isMarked || fillsLine) && !isBareNumber;
+  }
+}
+
+/** The label that starts at a word, if one does. */
+export function labelAt(message: Message, first: Word): Label | null {
+  const mayStart =
+    QUALIFIERS.has(first.key) || HEADS.matchAt(message.words, first.index);
+  const bare = mayStart ? readLabel(message, first) : null;
+  if (!bare) {
+    return null;
+  }
+  const label: Label = {
+    kind: bare.kind,
+    words: [...bare.words, ...hintAfter(message, lastOf(bare.words))],
+  };
+  return isUsedAsLabel(message, label) ? label : null;
+}

@@ -1,0 +1,77 @@
+import {
+  isFree,
+  startsLine,
+  take,
+  takeMatches,
+  wordsWhile,
+  type Message,
+  type Word,
+} from '../message';
+import {SEPARATOR, namesStreet} from '../phrases';
+import {isNumber} from '../wordKinds';
+
+const DATE = String.raw`\d{1,4}[/.-]\d{1,2}(?:[/.-]\d{2,4})?`;
+const TIME = String.raw`\d{1,2}[:.]\d\d(?::\d\d)?(?: ?[ap]\.?m\b\.?)?`;
+const SENDER = String.raw`(?:[^:\n]{1,60}:)?`;
+
+const CHAT_MARKS = [
+  // [14/08, 6:42 pm] Sender:
+  new RegExp(
+    String.raw`\[[^[\]\n]{0,20}${TIME}[^[\]\n]{0,20}\]${SENDER}`,
+    'gi',
+  ),
+  // 21/09/2026, 20:05 - Sender:
+  new RegExp(`${DATE},? ${TIME} - ${SENDER}`, 'gi'),
+  // <Media omitted>
+  /<[a-z ]{1,30}(?:omitted|edited)>|<attached:[^>\n]{1,80}>/gi,
+  // The clock and the date in a screenshot.
+  /\b\d{1,2}(?:[:.]\d\d)? ?[ap]m\b(?! [a-z]+ (?:road|marg|nagar))|\b\d{1,2}:[0-5]\d\b/gi,
+  /(?<![\d/.-])[0-3]?\d[/.][01]?\d[/.]20[2-4]\d\b/g,
+];
+
+const AFTER_ITEM_NUMBER = /^ ?[.):\]-]/;
+const AFTER_INLINE_ITEM_NUMBER = /^(?:\)|\.)/;
+const AFTER_LONE_ITEM_NUMBER = /^(?:\)|\.\s)/;
+
+function mayNumberItem(word: Word): boolean {
+  return startsLine(word)
+    ? AFTER_ITEM_NUMBER.test(word.after)
+    : word.before.includes(' ') && AFTER_INLINE_ITEM_NUMBER.test(word.after);
+}
+
+/** Numbers count a list only if they run 1, 2, 3. One alone may be a house. */
+function listNumbers({words}: Message): Word[] {
+  const numbers: Word[] = [];
+  for (const word of words) {
+    const isNext = word.text === String(numbers.length + 1);
+    if (isNext && isFree(word) && mayNumberItem(word)) {
+      numbers.push(word);
+    }
+  }
+  return numbers.length > 1 ? numbers : [];
+}
+
+/** "3. Ravi Kumar" is one entry cut from a longer list. */
+function entryNumber({words}: Message): Word[] {
+  const first = words.find(isFree);
+  if (!first || !isNumber(first) || first.text.length > 2) {
+    return [];
+  }
+  const entry = wordsWhile(
+    words,
+    first.index + 1,
+    word => !SEPARATOR.test(word.before),
+  );
+  return AFTER_LONE_ITEM_NUMBER.test(first.after) && !namesStreet(entry)
+    ? [first]
+    : [];
+}
+
+/** Drops what the chat app or a list added: headers, times and item numbers. */
+export function dropChatMarks(message: Message): void {
+  for (const pattern of CHAT_MARKS) {
+    takeMatches(message, pattern, 'dropped');
+  }
+  const numbers = listNumbers(message);
+  take(numbers.length > 0 ? numbers : entryNumber(message), 'dropped');
+}

@@ -1,0 +1,72 @@
+import {doubtful, type CheckedField} from '../../checkedField';
+import {isFree, take, type Message, type Word} from '../message';
+import {looksLikeAddress} from '../phrases';
+
+/** A PIN or a phone, with the words that it was read from. */
+export interface Reading {
+  value: string;
+  words: Word[];
+}
+
+export const BLANK_LINE = /\n[^\n]*\n/;
+
+/** A From block runs to the next To, a blank line or the end. */
+function fromBlocks(words: Word[]): Word[] {
+  let isInside = false;
+  return words.filter(word => {
+    if (
+      word.role === 'label' &&
+      (word.label === 'from' || word.label === 'to')
+    ) {
+      isInside = word.label === 'from';
+    } else if (isInside && BLANK_LINE.test(word.before)) {
+      isInside = words[word.index - 1]?.role === 'label';
+    }
+    return isInside;
+  });
+}
+
+/** Marks the From block, unless it holds the only address in the message. */
+export function markSender({words}: Message): void {
+  const block = new Set(fromBlocks(words));
+  if (block.size === 0) {
+    return;
+  }
+  const rest = words.filter(word => isFree(word) && !block.has(word));
+  const fromLine = [...block].filter(word => word.label === 'from');
+  const nameOnly = looksLikeAddress(fromLine.filter(isFree)) ? [] : fromLine;
+  for (const word of looksLikeAddress(rest) ? block : nameOnly) {
+    word.isSenders = true;
+  }
+}
+
+/** Runs after the numbers are taken, because the sender's own still raise a doubt. */
+export function dropSender({words}: Message): void {
+  take(
+    words.filter(word => word.isSenders && isFree(word)),
+    'dropped',
+  );
+}
+
+function isSenders({words}: Reading): boolean {
+  return words.some(word => word.isSenders);
+}
+
+export function receiversFirst<Read extends Reading>(readings: Read[]): Read[] {
+  return [
+    ...readings.filter(each => !isSenders(each)),
+    ...readings.filter(isSenders),
+  ];
+}
+
+/** A number that only the From block gives is offered, but is not put on the label. */
+export function doubtIfSenders(
+  field: 'pin' | 'phone',
+  readings: Reading[],
+): CheckedField | null {
+  if (readings.length === 0 || !readings.every(isSenders)) {
+    return null;
+  }
+  const candidates = readings.map(reading => reading.value);
+  return {...doubtful(field, 'missing', candidates), value: ''};
+}

@@ -1,0 +1,63 @@
+import {wordSet} from '../lexicon';
+import {
+  AREA_WORDS,
+  LANDMARK_WORDS,
+  NUMBERED_WORDS,
+  POSTAL_WORDS,
+} from '../words/addressWords';
+import {
+  EVERYDAY_WORDS,
+  FILLER_WORDS,
+  GOODS_WORDS,
+  JOINING_WORDS,
+} from '../words/everydayWords';
+import {TALK_WORDS} from '../words/talkWords';
+
+/** The lists say what each kind means. A word in two lists has the later kind. */
+const LISTS = [
+  ['everyday', EVERYDAY_WORDS],
+  ['goods', GOODS_WORDS],
+  ['talk', TALK_WORDS],
+  ['filler', FILLER_WORDS],
+  ['joining', JOINING_WORDS],
+  ['area', AREA_WORDS],
+  ['numbered', NUMBERED_WORDS],
+  ['landmark', LANDMARK_WORDS],
+  ['postal', POSTAL_WORDS],
+] as const;
+
+/** A word in no list is "proper": the name of a person, a building or a place. */
+export type WordKind = (typeof LISTS)[number][0] | 'number' | 'proper';
+
+interface Kinded {
+  kind: WordKind;
+}
+
+const KINDS = new Map<string, WordKind>();
+for (const [kind, list] of LISTS) {
+  wordSet(list).forEach(key => KINDS.set(key, kind));
+}
+
+const STARTS_WITH_DIGIT = /^\d/;
+
+export function kindOf(key: string): WordKind {
+  return KINDS.get(key) ?? (STARTS_WITH_DIGIT.test(key) ? 'number' : 'proper');
+}
+
+function isOneOf(...kinds: WordKind[]): (word?: Kinded) => boolean {
+  return word => word !== undefined && kinds.includes(word.kind);
+}
+
+export const isNumber = isOneOf('number');
+export const isProper = isOneOf('proper');
+export const isTalk = isOneOf('talk');
+export const isSmallTalk = isOneOf(
+  'talk',
+  'everyday',
+  'goods',
+  'filler',
+  'joining',
+);
+export const isAddressWord = isOneOf('area', 'numbered', 'landmark', 'postal');
+/** "Flat", "near" and "Vill" belong to the words after them. */
+export const isOpener = isOneOf('numbered', 'landmark', 'postal');

@@ -1,0 +1,23 @@
+import {createLexicon, termsOf} from './lexicon';
+import {STATE_NAMES} from './words/stateNames';
+
+export const STATE_CODE_LENGTH = 2;
+
+/** "tamil nadu" is also written "tamilnadu", and "mp" is also written "M.P.". */
+function spellingsOf(term: string): string[] {
+  return term.length === STATE_CODE_LENGTH
+    ? [term, term.split('').join(' ')]
+    : [term, term.replaceAll(' ', ''), term.replaceAll(' and ', ' ')];
+}
+
+export const STATES = createLexicon(
+  Object.entries(STATE_NAMES).map(([state, otherNames]) => [
+    state,
+    termsOf(`${state}, ${otherNames}`).flatMap(spellingsOf),
+  ]),
+);
+
+/** The English name of a state that is written in any of its forms. */
+export function findState(text: string): string | undefined {
+  return STATES.find(text);
+}

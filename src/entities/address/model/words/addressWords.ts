@@ -1,0 +1,54 @@
+/** Words that a number follows: "Flat 2", "Sector 15". */
+export const NUMBERED_WORDS = `
+  flat flt plot house hno hn dno fno door room shop office unit qr qtr qtrs quarter no nos number num
+  survey sy khasra gat gut cts holding premises site sector sec sect phase block blk pocket pkt wing
+  tower ward gali lane street villa bungalow floor flr cabin booth stall scheme pillar
+  mig hig lig ews sco scf tc makan makaan kothi
+  मकान फ्लैट प्लॉट प्लाट दुकान कमरा क्वार्टर नं नंबर नम्बर न संख्या क्रमांक सेक्टर फेज ब्लॉक वार्ड गली
+  खसरा कोठी हाउस
+`;
+
+/** Words that a landmark follows. */
+export const LANDMARK_WORDS = `
+  near nr nearby opp opposite behind beside besides above adjacent adj next infront front backside
+  inside off facing towards landmark
+  निकट नजदीक नियर समीप
+`;
+
+/** Words that the name of a village, a post office or a district follows. */
+export const POSTAL_WORDS = `
+  village vill vil vlg vpo gram gaon gaanv mauza mouza mukam post po ps thana via tehsil tahsil teh
+  taluk taluka taluq tal tq tk mandal district dist distt disst dt jila jilla zila zilla mohalla moh
+  ग्राम गांव गाव मुकाम मु पोस्ट पो डाकघर डाकखाना थाना वाया तहसील तह तालुका ता प्रखंड जिला जिल्हा जि जनपद
+  मोहल्ला
+`;
+
+/** Words that end the name of a road, a building, an area or a landmark. */
+export const AREA_WORDS = `
+  road rd marg path salai veedhi sarani highway hwy bypass expressway avenue cross main circle chowk
+  chauraha chouraha tiraha square junction jn naka phata mod crossing flyover bridge gate line lines
+  nagar ngr colony society soc socy chs chsl layout enclave vihar puram extension extn ext stage town
+  township city area estate park garden gardens bagh baug ganj gunj bazar bazaar market mandi peth pura
+  para pada wadi basti tola khand kunj camp cantt cantonment compound campus industrial midc gidc
+  apartment apartments apt apts appt appts appartment appartments flats building bldg complex plaza
+  towers heights residency residence residences homes home villas mansion manor palace court arcade
+  chambers centre center mall chawl quarters hostel pg lodge cottage niwas nivas nilaya nilayam bhavan
+  bhawan bhavanam bhuvan sadan sadanam kutir illam veedu manzil dham krupa kripa smruti
+  greens meadows woods hills hill valley view vista paradise acres county terrace regency elite
+  pride springs orchid orchard lake beach farm farms tech techpark infotech
+  temple mandir masjid mosque church gurudwara gurdwara dargah kovil koil ashram school college
+  university vidyalaya institute hospital clinic bank atm hotel dhaba restaurant cinema theatre talkies
+  station stn stand stop depot metro railway bus airport pump tank tanki ground maidan stadium club
+  police panchayat factory mill east west north south upper lower basement paas samne saamne peeche piche
+  रोड मार्ग पथ सड़क चौक चौराहा चौराहे तिराहा मोड़ गेट नगर कॉलोनी कालोनी सोसाइटी सोसायटी विहार पुरम एन्क्लेव
+  बाग गंज बाजार मार्केट मंडी पेठ पुरा बस्ती टोला खंड कुंज पार्क टाउन लाइंस लाइन अपार्टमेंट बिल्डिंग टावर
+  भवन निवास सदन मंजिल मंदिर मस्जिद गुरुद्वारा स्कूल विद्यालय कॉलेज अस्पताल हॉस्पिटल बैंक होटल स्टेशन स्टैंड
+  बस टंकी पंप पास सामने पीछे बगल ढाणी
+`;
+
+/** Endings that make a word a place, and that people's names do not have. */
+export const PLACE_ENDINGS = `
+  nagar nagara puram pur pura abad ganj gunj halli pally palayam palya pakkam bakkam pettai peta pet
+  wadi vadi gaon guda bagh baug garh peth colony vihar bhavan bhawan nilayam sadan kulam sandra
+  नगर पुरम पुर पुरा ाबाद गंज वाडी गांव बाग गढ
+`;

@@ -1,0 +1,71 @@
+/** The words that head a label, by what the answer to it is. */
+export const LABELS = [
+  [
+    'name',
+    `name, naam, nam, nme, contact person, contact name, नाम, नाव, பெயர், పేరు, ಹೆಸರು, പേര്, નામ, ਨਾਮ, নাম`,
+  ],
+  ['surname', 'surname, last name, उपनाम, सरनेम'],
+  [
+    'address',
+    `address, addres, adress, adres, addess, addr, addrs, adrs, add, pata, ptaa, contact address
+    house address, shop address, ghar ka pata, पता, पत्ता, एड्रेस, घर का पता
+    முகவரி, చిరునామా, ವಿಳಾಸ, വിലാസം, સરનામું, ਪਤਾ, ঠিকানা`,
+  ],
+  [
+    'pin',
+    `pin, pincode, pincod, pinno, pinkod, picode, zip, zipcode, postcode, post code, postal code
+    area code, area pin, area pincode, city pin, पिन, पिनकोड`,
+  ],
+  [
+    'phone',
+    `phone, ph, phn, phno, phon, fon, fone, mobile, mob, mobil, moblie, mobno, mbl, mb, mo, m no, cell
+    tel, telephone, landline, contact, cont, call, calling, whatsapp, whats app, watsapp, whatsap, wa, wp
+    मोबाइल, मोबाईल, मोबा, मोब, मो, फोन, संपर्क, सम्पर्क, दूरभाष, व्हाट्सएप, व्हाट्सऐप`,
+  ],
+  ['city', 'city, town, place, shahar, shehar, sheher, शहर, सिटी'],
+  ['state', 'state, rajya, province, राज्य, स्टेट'],
+  ['landmark', 'landmark, land mark, लैंडमार्क, पहचान'],
+  // A part of the address that reads well without its label.
+  [
+    'part',
+    `street, road, area, locality, colony, building, apartment, society, location, company, firm
+    business, shop name, store name, house name, इलाका, क्षेत्र`,
+  ],
+  // A part of the address whose label is printed with it.
+  [
+    'printed',
+    `house, flat, door, plot, village, post, post office, police station, tehsil, taluk, district, dist
+    father, fathers, husband, husbands, mother, mothers, guardian, pita, pati
+    मकान, ग्राम, गांव, पोस्ट, तहसील, जिला, पिता, पति`,
+  ],
+  [
+    'to',
+    `to, ship to, deliver to, delivery to, send to, consignee, recipient, receiver, reciever
+    सेवा में, प्रति, प्राप्तकर्ता, पाने वाला`,
+  ],
+  [
+    'from',
+    `from, frm, sender, senders, sent by, sold by, shipped by, seller, consignor, return address, return to
+    प्रेषक, भेजने वाला, भेजने वाले`,
+  ],
+  // Nothing that belongs on a label.
+  [
+    'other',
+    `email, e mail, mail, gmail, instagram, insta, ig, facebook, order, product, products, item, items
+    size, colour, color, qty, quantity, design, fabric, model, flavour, weight, price, amount, total
+    payment, mode, date, note, notes, remark, remarks, message, instructions, country, gender, age
+    ईमेल, सामान, साइज, रंग, मात्रा, भुगतान, पेमेंट, नोट, देश`,
+  ],
+] as const;
+
+export type LabelKind = (typeof LABELS)[number][0];
+
+/** Words that may stand around the head of a label: "Your full name", "Mobile no". */
+export const LABEL_QUALIFIERS = `
+  full complete proper correct exact first your ur my her his our customer customers buyer buyers
+  receivers recipients delivery shipping billing postal mailing courier permanent present current
+  residential home office new alternate alternative alt another other second secondary primary
+  nearest nearby active valid no nos number numbers num nmbr code kod id line details with and or of is
+  if any optional mera meri apna aapka pura poora ka hai
+  पूरा मेरा आपका अपना ग्राहक का है नं न नंबर नम्बर कोड सहित वैकल्पिक दूसरा नजदीकी डिलीवरी
+`;

@@ -1,0 +1,41 @@
+// No list holds people's names: a name is known by where it stands and by what it is not.
+
+export const TITLES = `
+  mr mrs ms miss mx master dr prof adv er ca capt col maj lt major rev fr sr shri shree sri sh smt
+  shrimati srimati sushri km kum thiru tmt selvi md mohd pt late
+  श्री श्रीमती श्रीमान सुश्री कु सौ डॉ डा पं
+`;
+
+/** What follows one of these is a relative or a host, and goes to the address lines. */
+export const RELATIONS = `
+  s o, d o, w o, c o, h o, son of, daughter of, wife of, care of, father, fathers, husband, husbands
+  attn, prop, proprietor, pita, pati
+  पुत्र, पुत्री, सुपुत्र, सुपुत्री, पत्नी, पिता, पति, आत्मज, द्वारा, मार्फत, केयर ऑफ
+`;
+
+/** The last word of a firm's name. */
+export const SHOP_WORDS = `
+  store stores traders trading enterprise enterprises agency agencies boutique collection collections
+  creations creation fashion fashions textiles textile garments fabrics silks sarees handlooms
+  handicrafts tailors jewellers jewelers emporium mart supermarket medicals medical medicos pharmacy
+  electronics electricals hardware furniture footwear opticals stationers sweets bakery bakers foods
+  studio salon parlour motors automobiles industries works exports solutions services technologies
+  associates brothers bros sons company co corporation ltd limited llp bhandar point gallery designs
+  स्टोर स्टोर्स ट्रेडर्स भंडार एजेंसी एंटरप्राइजेज ज्वेलर्स वस्त्रालय मेडिकल संस ब्रदर्स
+`;
+
+/** "Send it to my sister Asha Rao", "this is Asha Rao". */
+export const WORDS_BEFORE_NAME = `
+  to for am im is its myself self regards
+  sister brother mother mom father dad wife husband son daughter friend cousin aunt uncle law
+  behen behan dost beti beta mummy papa मैं बहन भाई बेटी बेटे दोस्त
+`;
+
+/** "Asha Rao here", "Asha Rao ko bhej do". */
+export const WORDS_AFTER_NAME = 'here this ko ke hu hun hoon bol को के हूं बोल';
+
+/** Words that often come straight after the name of a neighbourhood or a village. */
+export const WORDS_AFTER_PLACE = `
+  sector sec phase block pocket ward gali lane street tower wing post po ps via tehsil teh taluk
+  taluka tal mandal district dist distt सेक्टर वार्ड गली पोस्ट तहसील जिला
+`;

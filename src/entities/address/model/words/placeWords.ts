@@ -1,0 +1,14 @@
+export const COUNTRY_NAMES = 'india, bharat, भारत, इंडिया';
+
+export const STATE_WORDS = 'state rajya राज्य';
+
+export const CITY_WORDS = 'city town shahar shehar शहर';
+
+export const DISTRICT_WORDS = `
+  district dist distt disst dt jila jilla zila zilla जिला जिल्हा जि जनपद
+`;
+
+/** Words that stay with the town before them: "Thane West", "Ambala Cantt". */
+export const TOWN_PARTS = `
+  east west north south w e city cantt cantonment rural urban शहर कैंट
+`;
