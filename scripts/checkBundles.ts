@@ -4,6 +4,11 @@ import {mkdirSync, readFileSync, rmSync, statSync} from 'node:fs';
 import path from 'node:path';
 import {PLATFORMS, reactNative, type PlatformName} from './reactNative';
 
+/** Metro's source map, which has a section for each module. */
+interface IndexMap {
+  sections: {map: {sources: string[]}}[];
+}
+
 const NEVER_SHIPPED = ['dev', 'test', 'scripts'];
 
 /** Where React Native's own Gradle and Xcode steps find the compiler. */
@@ -31,10 +36,12 @@ function buildBundle(platform: PlatformName): string {
 }
 
 function readSources(bundle: string): string[] {
-  const map = JSON.parse(readFileSync(`${bundle}.map`, 'utf8')) as {
-    sources: string[];
-  };
-  return map.sources.map(source => path.relative('.', source));
+  const {sections} = JSON.parse(
+    readFileSync(`${bundle}.map`, 'utf8'),
+  ) as IndexMap;
+  return sections
+    .flatMap(({map}) => map.sources)
+    .map(source => path.relative('.', source));
 }
 
 function checkSources(bundle: string): void {
