@@ -1,0 +1,18 @@
+import {
+  addressPlace,
+  addressTitle,
+} from '@/entities/address/model/describeAddress';
+import type {Label} from './label';
+
+export function labelTitle(label: Label): string {
+  return label.kind === 'item' ? label.text : addressTitle(label.snapshot);
+}
+
+/** Empty for an item. */
+export function labelPlace(label: Label): string {
+  return label.kind === 'item' ? '' : addressPlace(label.snapshot);
+}
+
+export function hasDoubts(label: Label): boolean {
+  return label.kind === 'address' && label.snapshot.doubts.length > 0;
+}

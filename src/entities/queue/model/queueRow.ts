@@ -1,0 +1,37 @@
+import type {AddressText} from '@/entities/address/model/address';
+import {isSameDestination} from '@/entities/address/model/sameCustomer';
+import type {Label} from '@/entities/label/model/label';
+
+/** A full sheet of the smallest stickers, and then some. */
+export const MAX_COPIES = 500;
+
+export interface QueueRow {
+  id: string;
+  label: Label;
+  /** Rows print in rising order. */
+  order: number;
+  copies: number;
+  createdAt: string;
+  /** Set once the seller confirms that the row printed. */
+  printedAt?: string;
+}
+
+/** The rows that Print offers: those not yet printed, or else all of them again. */
+export function rowsToPrint(rows: readonly QueueRow[]): readonly QueueRow[] {
+  const waiting = rows.filter(row => row.printedAt === undefined);
+  return waiting.length > 0 ? waiting : rows;
+}
+
+export function countLabels(rows: readonly {copies: number}[]): number {
+  return rows.reduce((count, row) => count + row.copies, 0);
+}
+
+export function isInQueue(
+  rows: readonly QueueRow[],
+  address: AddressText,
+): boolean {
+  return rows.some(
+    ({label}) =>
+      label.kind === 'address' && isSameDestination(label.snapshot, address),
+  );
+}

@@ -1,0 +1,16 @@
+import * as v from 'valibot';
+
+// Stored rows are checked with valibot. Forms use yup, which is far too slow
+// for the thousands of rows that are read at start-up.
+
+/** JSON would store an infinity as null. */
+export const finiteNumber = v.pipe(v.number(), v.finite());
+
+export const timestamp = v.pipe(v.string(), v.isoTimestamp());
+
+export function integerBetween(
+  min: number,
+  max: number,
+): v.GenericSchema<number> {
+  return v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
+}
