@@ -1,0 +1,77 @@
+import type {ComponentProps, ReactNode} from 'react';
+import type {TFunction} from 'i18next';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {formatRupees} from '@/shared/lib/format';
+import {Badge, type BadgeProps} from '@/shared/ui/Badge';
+import {ListRow} from '@/shared/ui/ListRow';
+import {hasDoubts, labelPlace, labelTitle} from '../model/describeLabel';
+import type {Label} from '../model/label';
+
+interface Props extends Pick<
+  ComponentProps<typeof ListRow>,
+  'actions' | 'choice' | 'onPress' | 'onLongPress'
+> {
+  label: Label;
+  /** Shown after the label's own badges. */
+  badges?: readonly BadgeProps[];
+  /** Stands in place of the label's icon. */
+  leading?: ReactNode;
+}
+
+/** A lone badge sits beside a title this short. Otherwise badges go underneath. */
+const SHORT_TITLE_LENGTH = 14;
+
+function badgesOf(label: Label, t: TFunction): BadgeProps[] {
+  if (label.kind === 'item') {
+    return [{label: t('label.item')}];
+  }
+  const badges = label.snapshot.doubts.map<BadgeProps>(({field}) => ({
+    label: t(`label.check.${field}`),
+    tone: 'doubt',
+  }));
+  if (label.payment?.kind === 'cod') {
+    badges.push({
+      label: t('label.cod', {amount: formatRupees(label.payment.rupees)}),
+    });
+  }
+  if (label.payment?.kind === 'prepaid') {
+    badges.push({label: t('label.prepaid'), tone: 'neutral'});
+  }
+  return badges;
+}
+
+/** A label in a list: who it is for, where it goes and what to know about it. */
+export function LabelRow({
+  label,
+  badges = [],
+  leading,
+  ...rowProps
+}: Props): ReactNode {
+  const {t} = useTranslation();
+  const title = labelTitle(label);
+  const icon =
+    label.kind === 'item' ? 'tag-text-outline' : 'package-variant-closed';
+  const shown = [...badgesOf(label, t), ...badges].map(badge => (
+    <Badge key={badge.label} {...badge} />
+  ));
+  const beside = shown.length === 1 && title.length <= SHORT_TITLE_LENGTH;
+
+  return (
+    <ListRow
+      title={title}
+      detail={labelPlace(label)}
+      icon={leading ? undefined : icon}
+      tone={hasDoubts(label) ? 'doubt' : 'accent'}
+      leading={leading}
+      trailing={beside && <View style={styles.beside}>{shown}</View>}
+      {...rowProps}>
+      {!beside && shown.length > 0 && <View style={styles.under}>{shown}</View>}
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  beside: {maxWidth: '42%'},
+  under: {flexDirection: 'row', flexWrap: 'wrap', gap: 4, marginTop: 4},
+});

@@ -1,0 +1,5 @@
+const en = {};
+
+const hi: typeof en = {};
+
+export const address = {en, hi};

@@ -1,0 +1,5 @@
+const en = {};
+
+const hi: typeof en = {};
+
+export const contacts = {en, hi};

@@ -1,0 +1,169 @@
+import {
+  memo,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetScrollView,
+  useBottomSheetTimingConfigs,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import {Portal} from '@gorhom/portal';
+import {useBackButton} from '@/shared/navigation/useBackButton';
+import {useColors} from '@/shared/theme/ColorsProvider';
+import {GAP, GUTTER, MIN_TOUCH, RADIUS} from '@/shared/theme/metrics';
+import {useCoverScreen} from './PanelHost';
+import {Text} from './Text';
+
+interface Props {
+  visible: boolean;
+  title: string;
+  /**
+   * Called when the seller swipes it down, taps outside it or presses Back.
+   * Without it, the panel stays until its owner hides it.
+   */
+  onClose?: () => void;
+  children: ReactNode;
+}
+
+const SLIDE_MS = 250;
+
+/**
+ * A bottom sheet, named so that "sheet" always means paper. It holds no text
+ * inputs. Each opening mounts a new sheet, because the library's own modal
+ * never opens again if it is dismissed twice.
+ */
+export function BottomPanel(props: Props): ReactNode {
+  const {visible} = props;
+  const [state, setState] = useState({visible, mounted: visible, opening: 0});
+  if (visible !== state.visible) {
+    setState({
+      visible,
+      mounted: true,
+      opening: state.opening + (visible ? 1 : 0),
+    });
+  }
+
+  const leaving = state.mounted && !visible;
+  useEffect(() => {
+    if (!leaving) {
+      return undefined;
+    }
+    const timer = setTimeout(
+      () => setState(last => ({...last, mounted: false})),
+      SLIDE_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [leaving]);
+
+  useCoverScreen(visible);
+  useBackButton(visible, () => props.onClose?.());
+
+  return (
+    state.mounted && (
+      <Portal>
+        <SlidingPanel key={state.opening} {...props} />
+      </Portal>
+    )
+  );
+}
+
+function SlidingPanel({visible, title, onClose, children}: Props): ReactNode {
+  const {t} = useTranslation();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const sheet = useRef<BottomSheet>(null);
+  const slide = useBottomSheetTimingConfigs({duration: SLIDE_MS});
+  const closable = onClose !== undefined;
+
+  useEffect(() => {
+    if (visible) {
+      Keyboard.dismiss();
+    } else {
+      sheet.current?.close();
+    }
+  }, [visible]);
+
+  const renderBackdrop = useCallback(
+    (props: BottomSheetBackdropProps) => (
+      <BottomSheetBackdrop
+        {...props}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        accessible={closable}
+        accessibilityLabel={t('common.close')}
+        accessibilityHint=""
+        pressBehavior={closable ? 'close' : 'none'}
+      />
+    ),
+    [closable, t],
+  );
+
+  return (
+    <View
+      aria-hidden={!visible}
+      collapsable={false}
+      style={[StyleSheet.absoluteFill, !visible && styles.leaving]}>
+      <BottomSheet
+        ref={sheet}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        animationConfigs={slide}
+        topInset={insets.top + MIN_TOUCH}
+        enablePanDownToClose={closable}
+        onClose={visible ? onClose : undefined}
+        backdropComponent={renderBackdrop}
+        backgroundComponent={null}
+        handleComponent={Handle}
+        style={[styles.panel, {backgroundColor: colors.card}]}>
+        <BottomSheetScrollView>
+          <View
+            style={[styles.content, {paddingBottom: insets.bottom + GUTTER}]}>
+            <KeptWhileLeaving leaving={!visible}>
+              <Text role="heading" variant="title">
+                {title}
+              </Text>
+              {children}
+            </KeptWhileLeaving>
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </View>
+  );
+}
+
+/** The library's own handle speaks English to screen readers. */
+function Handle(): ReactNode {
+  const colors = useColors();
+  return <View style={[styles.handle, {backgroundColor: colors.fieldLine}]} />;
+}
+
+/** The panel slides away with its last words, whatever its owner now passes. */
+const KeptWhileLeaving = memo(
+  ({children}: {leaving: boolean; children: ReactNode}) => children,
+  (_last, next) => next.leaving,
+);
+
+const styles = StyleSheet.create({
+  panel: {
+    borderTopLeftRadius: RADIUS.panel,
+    borderTopRightRadius: RADIUS.panel,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 48,
+    height: 4,
+    marginVertical: GAP,
+    borderRadius: RADIUS.pill,
+  },
+  content: {gap: GAP, paddingHorizontal: GUTTER},
+  leaving: {pointerEvents: 'none'},
+});

@@ -1,0 +1,28 @@
+import type {ReactNode} from 'react';
+import {
+  MaterialDesignIcons,
+  type MaterialDesignIconsIconName,
+} from '@react-native-vector-icons/material-design-icons/static';
+import type {ColorName} from '@/shared/theme/colors';
+import {useColors} from '@/shared/theme/ColorsProvider';
+
+export type IconName = MaterialDesignIconsIconName;
+
+interface Props {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+/** Always decoration: the words or the button around it speak for it. */
+export function Icon({name, size = 24, color = 'muted'}: Props): ReactNode {
+  const colors = useColors();
+  return (
+    <MaterialDesignIcons
+      aria-hidden
+      name={name}
+      size={size}
+      color={colors[color]}
+    />
+  );
+}

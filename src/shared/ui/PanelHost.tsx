@@ -1,0 +1,53 @@
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useState,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {PortalProvider} from '@gorhom/portal';
+import {createRequiredContext} from '@/shared/lib/createRequiredContext';
+
+const OpenCountContext = createContext(0);
+const [SetOpenCountContext, useSetOpenCount] =
+  createRequiredContext<Dispatch<SetStateAction<number>>>('PanelHost');
+
+/** Bottom panels are drawn here, so they see only the contexts above it. */
+export function PanelHost({children}: {children: ReactNode}): ReactNode {
+  const [openCount, setOpenCount] = useState(0);
+  return (
+    <SetOpenCountContext value={setOpenCount}>
+      <OpenCountContext value={openCount}>
+        <PortalProvider>{children}</PortalProvider>
+      </OpenCountContext>
+    </SetOpenCountContext>
+  );
+}
+
+/** Keeps screen readers out of the screens while a panel covers them. */
+export function BehindPanels({children}: {children: ReactNode}): ReactNode {
+  const covered = useContext(OpenCountContext) > 0;
+  return (
+    <View aria-hidden={covered} collapsable={false} style={styles.screens}>
+      {children}
+    </View>
+  );
+}
+
+export function useCoverScreen(covering: boolean): void {
+  const setOpenCount = useSetOpenCount();
+  useEffect(() => {
+    if (!covering) {
+      return undefined;
+    }
+    setOpenCount(count => count + 1);
+    return () => setOpenCount(count => count - 1);
+  }, [covering, setOpenCount]);
+}
+
+const styles = StyleSheet.create({
+  screens: {flex: 1},
+});

@@ -1,0 +1,74 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import {useColors} from '@/shared/theme/ColorsProvider';
+import {MIN_TOUCH, RADIUS} from '@/shared/theme/metrics';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+interface Props<Value> {
+  /** Read out by screen readers. */
+  label: string;
+  options: readonly {value: Value; label: string}[];
+  value: Value;
+  onChange: (value: Value) => unknown;
+  style?: StyleProp<ViewStyle>;
+}
+
+const INSET = 3;
+
+/** One choice out of two to four. */
+export function Segmented<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+  style,
+}: Props<Value>): ReactNode {
+  const colors = useColors();
+  const chosenLook = {
+    backgroundColor: colors.card,
+    borderColor: colors.fieldLine,
+  };
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, {backgroundColor: colors.track}, style]}>
+      {options.map(option => {
+        const chosen = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={chosen}
+            onPress={() => onChange(option.value)}
+            style={styles.option}>
+            <View style={[styles.face, chosen && chosenLook]}>
+              <Text
+                variant="strong"
+                color={chosen ? 'accent' : 'muted'}
+                centered
+                style={styles.label}>
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {flexDirection: 'row', borderRadius: RADIUS.field},
+  option: {flex: 1, minHeight: MIN_TOUCH, padding: INSET},
+  face: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    padding: 4,
+    borderRadius: RADIUS.field - INSET,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
+  label: {fontSize: 15, lineHeight: 22},
+});

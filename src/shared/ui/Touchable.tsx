@@ -1,0 +1,61 @@
+import {useRef, type ReactNode} from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+/** What a tap does. It handles its own failures. */
+export type Action = () => unknown;
+
+interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
+  onPress: Action;
+  style?: StyleProp<ViewStyle>;
+}
+
+/**
+ * Anything that can be tapped. While an async action runs, further taps are
+ * ignored, so a double tap never saves or prints twice.
+ */
+export function Touchable({
+  onPress,
+  style,
+  disabled,
+  ...rest
+}: Props): ReactNode {
+  const running = useRef(false);
+
+  function press(): void {
+    if (running.current) {
+      return;
+    }
+    const result = onPress();
+    if (result instanceof Promise) {
+      running.current = true;
+      void result.finally(() => {
+        running.current = false;
+      });
+    }
+  }
+
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      onPress={press}
+      style={({pressed}) => [
+        style,
+        pressed && styles.pressed,
+        disabled && styles.disabled,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: {opacity: 0.65},
+  disabled: {opacity: 0.4},
+});
