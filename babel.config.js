@@ -1,9 +1,7 @@
-const path = require('node:path');
-
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [
-    ['module-resolver', {alias: {'@': path.join(__dirname, 'src')}}],
+    ['module-resolver', {cwd: __dirname, alias: {'@': './src'}}],
     '@babel/plugin-transform-class-static-block',
     '@babel/plugin-transform-export-namespace-from',
     'react-native-worklets/plugin',

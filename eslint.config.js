@@ -99,6 +99,11 @@ module.exports = defineConfig(
         'error',
         {ignoreArrowShorthand: true},
       ],
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        {allowInterfaces: 'with-single-extends'},
+      ],
+      '@typescript-eslint/no-namespace': ['error', {allowDeclarations: true}],
       '@typescript-eslint/no-unused-vars': [
         'error',
         {ignoreRestSiblings: true},
