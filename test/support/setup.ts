@@ -1,0 +1,19 @@
+import {configure} from '@testing-library/react-native';
+import {
+  configureReanimatedLogger,
+  ReanimatedLogLevel,
+  setUpTests,
+} from 'react-native-reanimated';
+
+// Only the libraries' own test set-ups. Parchi's device code is handed in, never mocked.
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+
+configure({asyncUtilTimeout: 15_000});
+setUpTests();
+configureReanimatedLogger({level: ReanimatedLogLevel.error});
