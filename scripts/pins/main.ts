@@ -3,7 +3,7 @@ import path from 'node:path';
 import {packPins} from '@/entities/address/model/packedPins';
 import type {PinRef} from '@/entities/address/model/pinDirectory';
 import {commonestFirst} from './commonestFirst';
-import {placeOfPin, townName} from './placeOfPin';
+import {largeCityOf, placeOfPin, townName, wholeTownName} from './placeOfPin';
 import {
   fetchDeliveryOffices,
   fetchPostOffices,
@@ -48,10 +48,18 @@ function toRecord(
   };
 }
 
+const postOffices = fetchPostOffices();
 const deliveryOffices = fetchDeliveryOffices();
-const records = [...groupByPin(fetchPostOffices())]
+const records = [...groupByPin(postOffices)]
   .map(([pin, offices]) => toRecord(pin, offices, deliveryOffices.get(pin)))
   .sort((a, b) => a.pin.localeCompare(b.pin));
 
-writeFileSync(ASSET, `${JSON.stringify(packPins(records), null, 1)}\n`);
+const localities = postOffices
+  .filter(({pin}) => largeCityOf(Number(pin)))
+  .map(({pin, name}) => ({pin, name: wholeTownName(name)}));
+
+writeFileSync(
+  ASSET,
+  `${JSON.stringify(packPins(records, localities), null, 1)}\n`,
+);
 console.log(`Wrote ${records.length} PINs to ${path.relative('.', ASSET)}`);

@@ -37,7 +37,7 @@ export function townName(written: string): string {
   return RENAMED_TOWNS[name] ?? name;
 }
 
-function wholeTownName(written = ''): string {
+export function wholeTownName(written = ''): string {
   return townName(townName(written).replace(PART_OF_TOWN, ''));
 }
 
@@ -47,7 +47,7 @@ function namesTown(name: string): boolean {
   );
 }
 
-function largeCityOf(pin: number): string | undefined {
+export function largeCityOf(pin: number): string | undefined {
   return CITY_RANGES.find(
     ([, first, last]) => pin >= first && pin <= last,
   )?.[0];

@@ -15,5 +15,6 @@ export function doubtful(
   reason: DoubtReason,
   candidates: string[] = [],
 ): CheckedField {
-  return {value: candidates[0] ?? '', doubt: {field, reason, candidates}};
+  const doubt = {field, reason, candidates: [...new Set(candidates)]};
+  return {value: candidates[0] ?? '', doubt};
 }

@@ -13,6 +13,13 @@ export interface PackedPins {
    * the states are positions in the lists above.
    */
   groups: Record<string, string>;
+  /** Keyed the same way: the neighbourhoods of large cities, as "|one|another|". */
+  localities: Record<string, string>;
+}
+
+interface Locality {
+  pin: string;
+  name: string;
 }
 
 const GROUP_DIGITS = 3;
@@ -25,7 +32,27 @@ function rowStartOf(pin: string): string {
   return `;${pin.slice(GROUP_DIGITS)}|`;
 }
 
-export function packPins(records: PinRef[]): PackedPins {
+/** Spaces and full stops are left out, since "R.T. Nagar" is also "RT Nagar". */
+function localityEntryOf(name: string): string {
+  return `|${name.toLowerCase().replace(/[ .]/g, '')}|`;
+}
+
+function packLocalities(localities: Locality[]): Record<string, string> {
+  const groups: Record<string, string> = {};
+  for (const {pin, name} of localities) {
+    const group = groups[groupOf(pin)] ?? '|';
+    const entry = localityEntryOf(name);
+    groups[groupOf(pin)] = group.includes(entry)
+      ? group
+      : group + entry.slice(1);
+  }
+  return groups;
+}
+
+export function packPins(
+  records: PinRef[],
+  localities: Locality[],
+): PackedPins {
   const states = [...new Set(records.flatMap(statesOf))].sort();
   const districts = [...new Set(records.map(each => each.district))].sort();
   const groups: Record<string, string> = {};
@@ -43,7 +70,7 @@ export function packPins(records: PinRef[]): PackedPins {
     groups[group] =
       (groups[group] ?? '') + rowStartOf(record.pin) + cells.join('|');
   }
-  return {states, districts, groups};
+  return {states, districts, groups, localities: packLocalities(localities)};
 }
 
 function unpackRow(pin: string, row: string, packed: PackedPins): PinRef {
@@ -69,5 +96,7 @@ export function openPackedPins(packed: PackedPins): PinDirectory {
       const row = fromRow?.split(';', 1)[0];
       return row === undefined ? undefined : unpackRow(pin, row, packed);
     },
+    hasLocality: (name, pin) =>
+      packed.localities[groupOf(pin)]?.includes(localityEntryOf(name)) ?? false,
   };
 }

@@ -12,8 +12,19 @@ export interface PinRef {
 
 export interface PinDirectory {
   find(pin: string): PinRef | undefined;
+  /** Whether a large city has a neighbourhood of this name near a PIN. */
+  hasLocality?(name: string, pin: string): boolean;
 }
 
 export function statesOf({state, otherStates = []}: PinRef): string[] {
   return [state, ...otherStates];
+}
+
+/** A test of whether a name is that of a place around a PIN. */
+export function placeTestFor(
+  pins: PinDirectory,
+  record?: PinRef,
+): (name: string) => boolean {
+  return name =>
+    record !== undefined && pins.hasLocality?.(name, record.pin) === true;
 }

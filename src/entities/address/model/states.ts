@@ -1,7 +1,7 @@
 import {createLexicon, termsOf} from './lexicon';
 import {STATE_NAMES} from './words/stateNames';
 
-export const STATE_CODE_LENGTH = 2;
+const STATE_CODE_LENGTH = 2;
 
 /** "tamil nadu" is also written "tamilnadu", and "mp" is also written "M.P.". */
 function spellingsOf(term: string): string[] {

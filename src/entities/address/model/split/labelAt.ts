@@ -27,6 +27,7 @@ const QUALIFIERS = wordSet(LABEL_QUALIFIERS);
 const INSIDE_LABEL = /^[ ./&+*_']*$|^-$/;
 const COLON = /^[^\n,]*[:=]/;
 const DASH_OR_ARROW = /^[^\n,]*(?:[-\t>;?]|\.\.|__)/;
+const LABEL_NUMBER = /^[1-3]$/;
 const MOST_LABEL_WORDS = 8;
 const MOST_HINT_WORDS = 12;
 /** "Ph 2" is a phase; a phone or a PIN has more digits than any house or sector. */
@@ -49,7 +50,9 @@ function readLabel(message: Message, first: Word): Label | null {
   for (let word = reach[0]; word; word = reach[length]) {
     const head = HEADS.matchAt(reach, length);
     // In "Model Town Pin: 124001", the town is no part of the label.
-    if (head && (opensPhrase || (kind ?? head.meaning) === head.meaning)) {
+    const continuesLabel =
+      !kind || opensPhrase || (kind === head?.meaning && !isAddressWord(first));
+    if (head && continuesLabel) {
       kind ??= head.meaning;
       length += head.length;
     } else if (
@@ -65,8 +68,16 @@ function readLabel(message: Message, first: Word): Label | null {
   return kind && isRun(words) ? {kind, words} : null;
 }
 
-/** A form's own hint, as in "Mobile (10 digits):". */
+/** A form's own addition, as in "Mobile (10 digits):" and "Mobile 2:". */
 function hintAfter({words}: Message, last: Word): Word[] {
+  const next = words[last.index + 1];
+  if (
+    next?.before === ' ' &&
+    LABEL_NUMBER.test(next.text) &&
+    COLON.test(next.after)
+  ) {
+    return [next];
+  }
   if (!last.after.includes('(') || COLON.test(last.after)) {
     return [];
   }

@@ -3,7 +3,6 @@ import {WORDS_AFTER_NAME, WORDS_BEFORE_NAME} from '../words/nameWords';
 import {
   endsLine,
   isFree,
-  isRun,
   lastOf,
   runsOf,
   startsLine,
@@ -22,49 +21,61 @@ import {
 } from './nameShape';
 import {
   areParted,
-  freePhrases,
   isTitle,
   looksLikeAddress,
   namesStreet,
+  textOf,
 } from './phrases';
-import {isNumber, isProper} from './wordKinds';
+import {isNumber, isProper, isSmallTalk} from './wordKinds';
 
 const BEFORE_NAME = wordSet(WORDS_BEFORE_NAME);
 const AFTER_NAME = wordSet(WORDS_AFTER_NAME);
-const MOST_LABELLED_WORDS = 6;
+const SELF_INTRODUCTION = /\b(?:this is|i am|i'?m|myself)$/i;
 
-function isOneWord({words}: NameShape): boolean {
-  return words.length === 1;
+function clearIf(isClear: boolean, shape: NameShape): NameShape {
+  return {...shape, isClear: shape.isClear && isClear};
 }
 
-function unclear(shape: NameShape): NameShape {
-  return {...shape, isClear: false};
+function fillsLine(words: Run): boolean {
+  return startsLine(words[0]) && endsLine(lastOf(words));
 }
 
-/** After "Name:", anything short is the name, even "A2Z Mobile Point". */
+function isBeforePhone(message: Message, words: Run): boolean {
+  const next = wordAfter(message, words);
+  return (
+    !endsLine(lastOf(words)) &&
+    (next?.role === 'phone' || next?.label === 'phone')
+  );
+}
+
+function isIntroduced(message: Message, words: Run): boolean {
+  const next = wordAfter(message, words);
+  return (
+    BEFORE_NAME.has(wordBefore(message, words)?.key ?? '') ||
+    (next?.before === ' ' && AFTER_NAME.has(next.key))
+  );
+}
+
+function isSelfIntroduced(message: Message, words: Run): boolean {
+  const {index} = words[0];
+  const before = textOf(message.words.slice(Math.max(0, index - 2), index));
+  return (
+    SELF_INTRODUCTION.test(before) || wordAfter(message, words)?.key === 'here'
+  );
+}
+
+/** After "Name:", even "A2Z Mobile Point" and a surname like Nagar are names. */
 function labelledShapeOf(phrase: Run): NameShape | null {
   const shape = nameShapeOf(phrase);
-  const runsOn =
-    looksLikeAddress(phrase) && phrase.some(isNumber) && !isShop(phrase);
-  const hasRelation = phrase.some((_, position) =>
-    isRelationAt(phrase, position),
-  );
-  if (
-    shape?.isClear ||
-    runsOn ||
-    hasRelation ||
-    fullWordCount(phrase) > MOST_LABELLED_WORDS
-  ) {
-    return shape;
-  }
-  const isPlain =
-    isShop(phrase) || phrase.length <= USUAL_NAME_WORDS || !namesStreet(phrase);
-  return phrase.every(isNumber)
-    ? null
-    : {
-        words: phrase,
-        isClear: isPlain && (phrase.some(isProper) || isShop(phrase)),
-      };
+  const isShort =
+    fullWordCount(phrase) <= USUAL_NAME_WORDS + (namesStreet(phrase) ? 0 : 1);
+  const isPerson =
+    isShort &&
+    phrase.some(isProper) &&
+    !phrase.some(word => isNumber(word) || isSmallTalk(word));
+  return !shape?.isClear && (isPerson || isShop(phrase))
+    ? {words: phrase, isClear: true}
+    : shape;
 }
 
 /** The answers to "Name:" labels. */
@@ -78,118 +89,81 @@ export function labelledNames(message: Message, phrases: Run[]): NameShape[] {
     .flatMap(phrase => labelledShapeOf(phrase) ?? []);
 }
 
-function isIntroduced(message: Message, words: Run): boolean {
-  const next = wordAfter(message, words);
-  return (
-    BEFORE_NAME.has(wordBefore(message, words)?.key ?? '') ||
-    (next?.before === ' ' && AFTER_NAME.has(next.key))
-  );
-}
-
 /** Names in the middle of talk. Only "send to Ravi Kumar" and its like are clear. */
 export function namesInTalk(message: Message): NameShape[] {
-  return runsOf(
-    message.words.filter(word => word.role === 'aside'),
-    areParted,
-  )
-    .flatMap(aside => nameShapeOf(aside) ?? [])
-    .filter(shape => shape.isClear)
-    .flatMap(shape => {
-      const hasCue = isIntroduced(message, shape.words);
-      if (isOneWord(shape)) {
-        return hasCue ? unclear(shape) : [];
-      }
-      return hasCue ? shape : unclear(shape);
-    });
+  const asides = message.words.filter(word => word.role === 'aside');
+  return runsOf(asides, areParted).flatMap(aside => {
+    const shape = nameShapeOf(aside);
+    if (!shape?.isClear) {
+      return [];
+    }
+    const signs = [
+      isIntroduced(message, shape.words),
+      shape.words.length > 1 || isSelfIntroduced(message, shape.words),
+    ];
+    return signs.includes(true) ? clearIf(signs.every(Boolean), shape) : [];
+  });
 }
 
 /** One word may as well be a house or a village, unless it is set apart like a name. */
-function isSetApart(message: Message, {words}: NameShape): boolean {
-  const next = wordAfter(message, words);
-  const isOneLine = !message.words.slice(1).some(startsLine);
-  const isBesidePhone = next?.role === 'phone' || next?.label === 'phone';
-  const hasRelation =
-    next !== undefined && isRelationAt(message.words, next.index);
-  const fillsLine =
-    endsLine(lastOf(words)) &&
-    (startsLine(words[0]) || words[0].label !== 'address');
+function isSetApart(message: Message, words: Run): boolean {
+  const {label, index} = words[0];
+  const opensOneLiner = index === 0 && !message.words.slice(1).some(startsLine);
   return (
-    isBesidePhone ||
-    hasRelation ||
-    fillsLine ||
-    words[0].label === 'to' ||
-    (isOneLine && words[0].index === 0)
+    opensOneLiner ||
+    (endsLine(lastOf(words)) && (label !== 'address' || fillsLine(words))) ||
+    isIntroduced(message, words) ||
+    isBeforePhone(message, words) ||
+    isRelationAt(message.words, lastOf(words).index + 1)
   );
 }
 
-/** Talk that runs straight into a name may have left a word of its own on it. */
-function touchesTalk(message: Message, {words}: NameShape): boolean {
-  const followsTalk =
-    wordBefore(message, words)?.role === 'dropped' && words[0].before === ' ';
-  return (
-    followsTalk &&
-    fullWordCount(words) !== USUAL_NAME_WORDS &&
-    !isIntroduced(message, words)
+/** Under a person's full name, another name is most likely a house's or a firm's. */
+function mayRival(first: NameShape, {words}: NameShape): boolean {
+  const isPerson = first.words.length > 1 && !isShop(first.words);
+  const signs = [words.length > 1, fillsLine(words)];
+  const isLikely = isPerson ? signs.every(Boolean) : signs.includes(true);
+  return !isShop(words) && (isLikely || isTitle(words[0]));
+}
+
+/** Names written above the street address, or at the start of its first phrase. */
+export function openingNames(message: Message, phrases: Run[]): NameShape[] {
+  const street = phrases.findIndex(looksLikeAddress);
+  const opening = street < 0 ? phrases : phrases.slice(0, street + 1);
+  const shapes = opening.flatMap(phrase => nameShapeOf(phrase) ?? []);
+  const [first, ...later] = shapes.filter(shape => shape.isClear);
+  if (!first) {
+    return shapes;
+  }
+  const followsRelation = opening.some(
+    phrase => phrase[0].index < first.words[0].index && isRelationAt(phrase, 0),
   );
+  const isFirm = first.words.length > 1 || isSetApart(message, first.words);
+  const wholePhrases = new Set(opening.map(lastOf));
+  const rivals = later.filter(
+    shape => wholePhrases.has(lastOf(shape.words)) && mayRival(first, shape),
+  );
+  return [clearIf(isFirm && !followsRelation, first), ...rivals];
 }
 
-/** The first phrase, and a second one that is as much like a name. */
-export function openingNames(
-  message: Message,
-  [first, second]: Run[],
-): NameShape[] {
-  const shape = first && nameShapeOf(first);
-  if (!shape) {
-    return [];
-  }
-  const isWeak =
-    (isOneWord(shape) && !isSetApart(message, shape)) ||
-    touchesTalk(message, shape);
-  const name = isWeak ? unclear(shape) : shape;
-  const next =
-    second && shape.words.length === first.length ? nameShapeOf(second) : null;
-  if (
-    !next?.isClear ||
-    next.words.length !== second?.length ||
-    isShop(next.words)
-  ) {
-    return [name];
-  }
-  const isPerson = name.isClear && !isOneWord(name) && !isShop(name.words);
-  const isRival = isTitle(next.words[0]) || (!isPerson && !isOneWord(next));
-  return isRival ? [unclear(next), unclear(name)] : [name];
-}
-
-/** Names written below the address, like a signature. */
+/** Names written below the town or the PIN, like a signature. */
 export function closingNames(message: Message, phrases: Run[]): NameShape[] {
   const place = message.words.find(
     word => word.role === 'pin' || word.role === 'place',
   );
-  return phrases.flatMap(phrase => {
-    const previous = wordBefore(message, phrase);
-    const isBelow = place !== undefined && phrase[0].index > place.index;
-    const words = phrase[0].kind === 'joining' ? phrase.slice(1) : phrase;
-    const shape = isBelow && isRun(words) ? nameShapeOf(words) : null;
-    if (
-      !shape?.isClear ||
-      (shape.words.length < words.length &&
-        !isRelationAt(words, shape.words.length))
-    ) {
+  const below = phrases.filter(
+    phrase => phrase[0].index > (place?.index ?? Infinity),
+  );
+  return below.flatMap(phrase => {
+    const shape = nameShapeOf(
+      phrase[0].key === 'for' ? phrase.slice(1) : phrase,
+    );
+    if (!shape?.isClear || looksLikeAddress(phrase)) {
       return [];
     }
-    const next = wordAfter(message, phrase);
-    const isBesidePhone = next?.role === 'phone' && !startsLine(next);
-    const isAmongLines = isFree(previous) && isFree(next);
-    return (isOneWord(shape) && !isBesidePhone) || isAmongLines
-      ? unclear(shape)
-      : shape;
+    const isAmongLines =
+      isFree(wordBefore(message, phrase)) && isFree(wordAfter(message, phrase));
+    const isFirm = shape.words.length > 1 || isBeforePhone(message, phrase);
+    return clearIf(isFirm && !isAmongLines, shape);
   });
-}
-
-/** Phrases that no label has claimed for something else. */
-export function phrasesOpenToName(message: Message): Run[] {
-  const closedLabels = ['part', 'landmark', 'printed', 'state', 'surname'];
-  return freePhrases(message).filter(
-    phrase => !closedLabels.includes(phrase[0].label ?? ''),
-  );
 }

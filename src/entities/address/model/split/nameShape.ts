@@ -21,59 +21,62 @@ const MOST_SHOP_WORDS = 7;
 /** A given name and a surname. */
 export const USUAL_NAME_WORDS = 2;
 
-/** "S/O", "C/O" and their like. "S. O. Thomas" has initials instead. */
+/** "S/O", "C/O" and their like. A message that opens with "C. O. Thomas" has initials. */
 export function isRelationAt(words: Word[], position: number): boolean {
-  const isInitials =
-    position === 0 && words[0]?.after.includes('.') && words[0].index === 0;
+  const word = words[position];
+  const isInitials = word?.index === 0 && word.after.includes('.');
   return !isInitials && RELATION.matchAt(words, position) !== undefined;
 }
 
-export function isShop(words: Word[]): boolean {
-  const hasMessrs = words[0]?.key === 'm' && words[0].after === '/';
-  return hasMessrs || (words.length > 1 && SHOPS.has(words.at(-1)?.key ?? ''));
+export function isShop(words: Run): boolean {
+  const hasMessrs = words[0].key === 'm' && words[0].after === '/';
+  return hasMessrs || (words.length > 1 && SHOPS.has(lastOf(words).key));
+}
+
+function isFullWord(word: Word): boolean {
+  return !isTitle(word) && !INITIALS.test(word.text);
 }
 
 /** How many words a name has without its titles and initials. */
 export function fullWordCount(words: Word[]): number {
-  return words.filter(word => !isTitle(word) && !INITIALS.test(word.text))
-    .length;
+  return words.filter(isFullWord).length;
 }
 
 function fitsPerson(word: Word): boolean {
-  const isPlain =
-    (isProper(word) && !hasPlaceEnding(word)) || word.kind === 'filler';
-  return isPlain || isTitle(word) || INITIALS.test(word.text);
+  const isPlain = isProper(word) && !hasPlaceEnding(word);
+  return isPlain || word.kind === 'filler' || !isFullWord(word);
 }
 
-function readsAsName(words: Word[]): boolean {
-  const count = fullWordCount(words);
+function readsAsName(words: Run): boolean {
   return isShop(words)
-    ? count <= MOST_SHOP_WORDS
-    : count > 0 && count <= MOST_NAME_WORDS && words.every(fitsPerson);
+    ? fullWordCount(words) <= MOST_SHOP_WORDS
+    : fullWordCount(words) <= MOST_NAME_WORDS &&
+        words.every(fitsPerson) &&
+        words.some(isProper);
+}
+
+/** The letters of "B-304" or "H No 12". */
+function isHouseLetter(word: Word, next?: Word): boolean {
+  const isNumbered =
+    isNumber(next) || (next?.kind === 'numbered' && word.key.length === 1);
+  return word.key.length <= 2 && word.kind !== 'joining' && isNumbered;
 }
 
 /** Whether the address starts at a word: "Flat 2", "B-304", "near", "S/O". */
-function startsAddress(phrase: Run, word: Word, position: number): boolean {
+function startsAddress(word: Word, position: number, phrase: Word[]): boolean {
   const next = phrase[position + 1];
-  const isNumbered = isNumber(next) || next?.kind === 'numbered';
   if (word.kind === 'numbered') {
-    return (
-      position === 0 ||
-      isNumbered ||
-      (next !== undefined && next.key.length <= 2)
-    );
+    const hasNumber =
+      isNumber(next) || next?.kind === 'numbered' || next?.key.length === 1;
+    return position === 0 || hasNumber;
   }
-  const isBlock =
-    word.key.length <= 2
-      ? isNumbered
-      : word.key.length === 3 && isNumber(next) && !word.after.includes(' ');
-  const isBlockOfHouse =
-    isBlock && (isNumber(next) || next?.key === 'no' || next?.key === 'नं');
+  if (isOpener(word)) {
+    // In "Anil PS" the last word is no police station.
+    return next !== undefined || isFullWord(word);
+  }
   return (
     isNumber(word) ||
-    (isOpener(word) &&
-      !(INITIALS.test(word.text) && (!next || position === 0))) ||
-    isBlockOfHouse ||
+    isHouseLetter(word, next) ||
     isRelationAt(phrase, position)
   );
 }
@@ -84,54 +87,57 @@ function endsPlainly(name: Run, rest: Word[]): boolean {
   if (!next || isRelationAt(rest, 0)) {
     return true;
   }
-  const count = fullWordCount(name);
   // In "Suresh K 12 Main Road", K is an initial or a block.
-  if (
-    !isNumber(next) &&
-    !isOpener(next) &&
-    next.after === ' ' &&
-    isNumber(afterNext)
-  ) {
-    return false;
-  }
+  const mayBeInitial = !isNumber(next) && !isOpener(next) && next.after === ' ';
   // A neighbourhood may stand before these: "Jayanagar 4th Block", "Rohini Sector 9".
   const mayFollowPlace =
     next.kind === 'landmark' ||
-    ORDINAL.test(afterNext?.key ?? '') ||
-    FOLLOWS_PLACE.has(next.key);
-  if (mayFollowPlace) {
-    return count === USUAL_NAME_WORDS;
+    FOLLOWS_PLACE.has(next.key) ||
+    ORDINAL.test(afterNext?.key ?? '');
+  if (mayBeInitial || mayFollowPlace) {
+    return (
+      fullWordCount(name) === USUAL_NAME_WORDS ||
+      (mayBeInitial && afterNext?.key === 'no')
+    );
   }
-  const isBuildingNumber = isNumber(next) && rest.length === 1;
-  return !isBuildingNumber && (isShop(name) || count < MOST_NAME_WORDS);
+  const isBuildingsNumber =
+    isNumber(next) && (!afterNext || !next.before.includes(' '));
+  return (
+    !isBuildingsNumber &&
+    (isShop(name) || fullWordCount(name) < MOST_NAME_WORDS)
+  );
+}
+
+/** In "Anu Thomas Kizhakkel House", the word before "House" is the house's, and perhaps more. */
+function guessName(words: Run): Word[] {
+  const place = words.findIndex(
+    word => isAddressWord(word) || hasPlaceEnding(word),
+  );
+  if (place < 0 && words.length <= MOST_NAME_WORDS) {
+    return words;
+  }
+  const guess = words.slice(0, words.findIndex(isFullWord) + USUAL_NAME_WORDS);
+  const room = isAddressWord(words[place]) ? place - 1 : place;
+  return (place < 0 || guess.length <= room) && guess.every(fitsPerson)
+    ? guess
+    : [];
 }
 
 /** Reads the name that a phrase starts with, if it may start with one. */
-export function nameShapeOf(phrase: Run): NameShape | null {
-  const end = phrase.findIndex((word, position) =>
-    startsAddress(phrase, word, position),
-  );
+export function nameShapeOf(phrase: Word[]): NameShape | null {
+  const end = phrase.findIndex(startsAddress);
   const head = end < 0 ? phrase : phrase.slice(0, end);
+  const last = head.at(-1);
   const words =
-    head.at(-1)?.kind === 'joining' && end > 0 ? head.slice(0, -1) : head;
+    last?.kind === 'joining' && isFullWord(last) ? head.slice(0, -1) : head;
   if (!isRun(words) || fullWordCount(words) === 0) {
     return null;
   }
   if (readsAsName(words)) {
     return {words, isClear: endsPlainly(words, phrase.slice(head.length))};
   }
-  // In "Anu Thomas Kizhakkel House", the word before "House" is the house's.
-  const place = words.findIndex(
-    word => isAddressWord(word) || hasPlaceEnding(word),
-  );
-  if (place < 0 && words.length <= MOST_NAME_WORDS) {
-    return words.some(isProper) ? {words, isClear: false} : null;
-  }
-  const titles = words.findIndex(word => fullWordCount([word]) > 0);
-  const guess = words.slice(0, titles + USUAL_NAME_WORDS);
-  const room = isAddressWord(words[place]) ? place - 1 : place;
-  const hasRoom = place < 0 || guess.length <= room;
-  return hasRoom && isRun(guess) && isProper(lastOf(guess))
+  const guess = guessName(words);
+  return isRun(guess) && guess.some(isProper)
     ? {words: guess, isClear: false}
     : null;
 }

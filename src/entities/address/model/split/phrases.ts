@@ -17,11 +17,12 @@ const PAUSE = /[:=()[\]{}"]|[-/] | [-/]/;
 const BRACKET = /[()[\]{}]/;
 const FORMATTING = /[*_~`]/g;
 /** A longer word before a full stop or slash is not an initial or a short form. */
-const LONGEST_SHORT_FORM = 3;
+const LONGEST_SHORT_FORM = 2;
 
 const TITLE_KEYS = wordSet(TITLES);
+/** Bhatnagar is the one common surname with such an ending. */
 const PLACE_ENDING = new RegExp(
-  `..(?:${[...wordSet(PLACE_ENDINGS)].join('|')})$`,
+  `...(?<!bhat|भट)(?:${[...wordSet(PLACE_ENDINGS)].join('|')})$`,
 );
 
 export function isTitle(word: Word): boolean {

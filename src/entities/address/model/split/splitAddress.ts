@@ -4,7 +4,7 @@ import {judgePhones} from '../checkPhone';
 import {judgePins} from '../checkPin';
 import {completeAddress} from '../completeAddress';
 import type {LocationResult} from '../findLocation';
-import type {PinDirectory} from '../pinDirectory';
+import {placeTestFor, type PinDirectory} from '../pinDirectory';
 import {holdsAddress} from './holdsAddress';
 import {MAX_MESSAGE_LENGTH, readMessage} from './message';
 import {messageSpans, type MessageSpan} from './messageSpans';
@@ -62,11 +62,14 @@ export function splitAddress(
   const writtenPhones = takePhones(message);
   const writtenPins = takePins(message, pins);
   const record = pins.find(writtenPins[0]?.value ?? '');
+  const isNearbyPlace = placeTestFor(pins, record);
   dropSender(message);
   dropChatter(message);
   const state = takeState(message, record);
   const city = takeTown(message, record, hasName);
-  const name = hasName ? takeName(message) : doubtful('name', 'missing');
+  const name = hasName
+    ? takeName(message, isNearbyPlace)
+    : doubtful('name', 'missing');
   const lines = keepTheRest(message);
 
   const pinValues = writtenPins.map(written => written.value);

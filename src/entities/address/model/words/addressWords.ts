@@ -18,7 +18,7 @@ export const LANDMARK_WORDS = `
 /** Words that the name of a village, a post office or a district follows. */
 export const POSTAL_WORDS = `
   village vill vil vlg vpo gram gaon gaanv mauza mouza mukam post po ps thana via tehsil tahsil teh
-  taluk taluka taluq tal tq tk mandal district dist distt disst dt jila jilla zila zilla mohalla moh
+  taluk taluka taluq tal tq tk district dist distt disst dt jila jilla zila zilla mohalla moh
   ग्राम गांव गाव मुकाम मु पोस्ट पो डाकघर डाकखाना थाना वाया तहसील तह तालुका ता प्रखंड जिला जिल्हा जि जनपद
   मोहल्ला
 `;
@@ -33,7 +33,7 @@ export const AREA_WORDS = `
   apartment apartments apt apts appt appts appartment appartments flats building bldg complex plaza
   towers heights residency residence residences homes home villas mansion manor palace court arcade
   chambers centre center mall chawl quarters hostel pg lodge cottage niwas nivas nilaya nilayam bhavan
-  bhawan bhavanam bhuvan sadan sadanam kutir illam veedu manzil dham krupa kripa smruti
+  bhawan bhavanam sadan sadanam kutir illam veedu manzil dham krupa kripa
   greens meadows woods hills hill valley view vista paradise acres county terrace regency elite
   pride springs orchid orchard lake beach farm farms tech techpark infotech
   temple mandir masjid mosque church gurudwara gurdwara dargah kovil koil ashram school college
@@ -44,6 +44,10 @@ export const AREA_WORDS = `
   बाग गंज बाजार मार्केट मंडी पेठ पुरा बस्ती टोला खंड कुंज पार्क टाउन लाइंस लाइन अपार्टमेंट बिल्डिंग टावर
   भवन निवास सदन मंजिल मंदिर मस्जिद गुरुद्वारा स्कूल विद्यालय कॉलेज अस्पताल हॉस्पिटल बैंक होटल स्टेशन स्टैंड
   बस टंकी पंप पास सामने पीछे बगल ढाणी
+  prestige brigade sobha godrej dlf hiranandani royal golden silver grand imperial majestic platinum
+  sunshine sunrise skyline horizon galaxy palm palms river riverside lakeside hillside sea breeze nest
+  abode haven habitat heritage harmony residential commercial housing cooperative cottages estates
+  boulevard drive corner ridge field fields grove island port fort canal feet ft
 `;
 
 /** Endings that make a word a place, and that people's names do not have. */

@@ -27,6 +27,18 @@ export const EVERYDAY_WORDS = `
   ja jaye liye saath sath bol baat agar jab phir fir bas mat wahi woh wo naam pata mai
   सर दीदी भाभी बहन मम्मी पापा बेटी बेटे दोस्त घर कल सुबह शाम रात दिन बजे शादी वाला वाली वाले भी तो कोई कुछ सब
   बहुत एक नया नए पुराना मिल आ जाए लिए साथ बोल बात अगर फिर मत वही वह नाम पता फोन मोबाइल पिन लोकेशन नीचे फॉर्म
+  age lovely pretty amazing excellent wonderful cute cool glad excited big little long short high
+  low heavy light dark bright plain simple special regular normal express standard ready pending final
+  latest current temporary official personal separate different similar single double few less least
+  most enough such even ago ahead along among between during except through without upon into onto
+  minutes hour year years date holiday holidays vacation trip party event occasion festive season
+  greetings wishes congrats congratulations blessings cheers bye query question answer problem issue
+  doubt reason option choice sample catalogue catalog brand model type material fabric pattern
+  weight length width stitching stitched unstitched handmade organic homemade fresh pure original
+  wholesale retail bulk dealer reseller giveaway winner contest review feedback website app chat
+  group channel profile account notification missed encrypted tap learn search typing cart
+  checkout summary subtotal method mode standard estimated arriving proceed continue submit apply
+  manager principal director officer secretary incharge department dept admin staff
 `;
 
 /** What people order. With a number, these are an order and not a house. */
@@ -40,6 +52,9 @@ export const GOODS_WORDS = `
   cotton silk linen rayon georgette chiffon red blue green yellow pink black white maroon purple orange
   grey brown navy peach beige mustard
   साड़ी साड़ियां कुर्ती सूट दुपट्टा पीस किलो पैकेट साइज रंग
+  anarkali palazzo salwar kaftan skirt jacket sweater hoodie scarf towel towels curtain curtains cushion
+  cover covers purse clutch wallet pendant anklet rakhis perfume lipstick serum shampoo powder masala
+  ghee chocolate chocolates cookies brownies laddu tea coffee mug mugs frame frames plants seeds
 `;
 
 /** Words that only join others. Left hanging at the edge of a line, they are dropped. */

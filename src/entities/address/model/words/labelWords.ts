@@ -20,9 +20,13 @@ export const LABELS = [
     'phone',
     `phone, ph, phn, phno, phon, fon, fone, mobile, mob, mobil, moblie, mobno, mbl, mb, mo, m no, cell
     tel, telephone, landline, contact, cont, call, calling, whatsapp, whats app, watsapp, whatsap, wa, wp
+    my number, my no, her number, his number, alternate number, alternate no, alt no, mera number, मेरा नंबर
     मोबाइल, मोबाईल, मोबा, मोब, मो, फोन, संपर्क, सम्पर्क, दूरभाष, व्हाट्सएप, व्हाट्सऐप`,
   ],
-  ['city', 'city, town, place, shahar, shehar, sheher, शहर, सिटी'],
+  [
+    'city',
+    'city, town, village city, village town, place, shahar, shehar, sheher, शहर, सिटी',
+  ],
   ['state', 'state, rajya, province, राज्य, स्टेट'],
   ['landmark', 'landmark, land mark, लैंडमार्क, पहचान'],
   // A part of the address that reads well without its label.
@@ -46,6 +50,7 @@ export const LABELS = [
   [
     'from',
     `from, frm, sender, senders, sent by, sold by, shipped by, seller, consignor, return address, return to
+    bill to, billed to, billing address, billing name, ordered by
     प्रेषक, भेजने वाला, भेजने वाले`,
   ],
   // Nothing that belongs on a label.

@@ -29,6 +29,7 @@ export const WORDS_BEFORE_NAME = `
   to for am im is its myself self regards
   sister brother mother mom father dad wife husband son daughter friend cousin aunt uncle law
   behen behan dost beti beta mummy papa मैं बहन भाई बेटी बेटे दोस्त
+  contact
 `;
 
 /** "Asha Rao here", "Asha Rao ko bhej do". */
@@ -37,5 +38,6 @@ export const WORDS_AFTER_NAME = 'here this ko ke hu hun hoon bol को के �
 /** Words that often come straight after the name of a neighbourhood or a village. */
 export const WORDS_AFTER_PLACE = `
   sector sec phase block pocket ward gali lane street tower wing post po ps via tehsil teh taluk
-  taluka tal mandal district dist distt सेक्टर वार्ड गली पोस्ट तहसील जिला
+  taluka tal district dist distt सेक्टर वार्ड गली पोस्ट तहसील जिला
+  tk tq dt moh
 `;

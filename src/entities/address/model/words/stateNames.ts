@@ -23,8 +23,7 @@ export const STATE_NAMES: Record<string, string> = {
   Ladakh: 'LA, लद्दाख',
   Lakshadweep: 'LD, लक्षद्वीप',
   'Madhya Pradesh': 'MP, Madhya Pardesh, Madya Pradesh, मध्य प्रदेश, म प्र, एमपी',
-  Maharashtra:
-    'MH, Maha, Maharastra, Maharashtr, Maharasthra, Mahrashtra, महाराष्ट्र',
+  Maharashtra: 'MH, Maharastra, Maharashtr, Maharasthra, Mahrashtra, महाराष्ट्र',
   Manipur: 'MN, मणिपुर',
   Meghalaya: 'ML, मेघालय',
   Mizoram: 'MZ, मिजोरम',
@@ -32,7 +31,7 @@ export const STATE_NAMES: Record<string, string> = {
   Odisha: 'OD, OR, Orissa, Orisa, Odisa, Odissa, ओडिशा, ओड़िशा, उड़ीसा, ଓଡ଼ିଶା',
   Puducherry: 'PY, Pondicherry, Pondichery, Pondy, पुडुचेरी, पांडिचेरी',
   Punjab: 'PB, Panjab, पंजाब, ਪੰਜਾਬ',
-  Rajasthan: 'RJ, Rajastan, Rajsthan, Rajashthan, राजस्थान',
+  Rajasthan: 'RJ, Raj, राज, Rajastan, Rajsthan, Rajashthan, राजस्थान',
   Sikkim: 'SK, सिक्किम',
   'Tamil Nadu': 'TN, Tamil Nad, Tamil Naadu, Thamil Nadu, तमिल नाडु, தமிழ் நாடு',
   Telangana: 'TS, TG, Telengana, Telagana, Telanagana, Telangna, तेलंगाना, తెలంగాణ',

@@ -1,6 +1,7 @@
 import {CITIES} from '../../cities';
 import {createLexicon, termsOf} from '../../lexicon';
 import {STATES} from '../../states';
+import type {LabelKind} from '../../words/labelWords';
 import {SET_PHRASES} from '../../words/talkWords';
 import {
   endsLine,
@@ -30,6 +31,14 @@ interface Body {
   last: number;
 }
 
+const ANSWER_LABELS: LabelKind[] = [
+  'name',
+  'city',
+  'state',
+  'part',
+  'landmark',
+];
+const NUMBER_WORD = /^(?:no|num|number|नंबर)$/;
 const GREETINGS = createLexicon([[true, termsOf(SET_PHRASES)]]);
 
 /** "Jai Shri Krishna" is a greeting, but "Jai Shri Krishna Society" is a place. */
@@ -106,6 +115,14 @@ function isInside({first, last}: Body, [word]: Run): boolean {
 
 /** Whether what talk left of a phrase is address: "send to 45, MG Road" leaves "45". */
 function isAddressPiece(message: Message, piece: Run, body: Body): boolean {
+  const {label} = piece[0];
+  if (
+    label &&
+    ANSWER_LABELS.includes(label) &&
+    wordBefore(message, piece)?.role === 'label'
+  ) {
+    return true;
+  }
   const last = lastOf(piece);
   const text = textOf(piece);
   const leadsOn = !endsLine(last) && isFree(wordAfter(message, piece));
@@ -124,24 +141,22 @@ function isAddressPiece(message: Message, piece: Run, body: Body): boolean {
   );
 }
 
-/** Chatter with no word of talk in it: "good morning", "2 cotton kurtis", "Size: M". */
+/** Chatter with no word of talk in it: "very nice", "2 cotton kurtis", "Size: M". */
 function isIdle(phrase: Run, body: Body): boolean {
   const {label} = phrase[0];
-  if (label === 'other' || label === 'phone' || label === 'pin') {
-    return label === 'other'
-      ? !namesStreet(phrase)
-      : phrase.every(word => word.kind === 'everyday');
-  }
-  if (
-    (label !== null && label !== 'address' && label !== 'to') ||
-    isInside(body, phrase)
-  ) {
-    return false;
+  if (label === 'other') {
+    return !namesStreet(phrase);
   }
   const hasGoods = phrase.some(word => word.kind === 'goods');
-  const hasEveryday = phrase.some(word => word.kind === 'everyday');
+  const isEmpty =
+    (hasGoods || phrase.some(word => word.kind === 'everyday')) &&
+    phrase.every(word => isSmallTalk(word) || NUMBER_WORD.test(word.key));
+  if (label === 'phone' || label === 'pin') {
+    return isEmpty;
+  }
+  const isAnswer = label !== null && ANSWER_LABELS.includes(label);
   const isOrder = hasGoods && phrase.some(isNumber);
-  return isOrder || ((hasGoods || hasEveryday) && phrase.every(isSmallTalk));
+  return !isAnswer && !isInside(body, phrase) && (isOrder || isEmpty);
 }
 
 /** Drops greetings and talk. Words that may be address are kept. */

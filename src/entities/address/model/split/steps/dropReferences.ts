@@ -18,6 +18,8 @@ import {isNumber} from '../wordKinds';
 const EMAIL_OR_UPI_ID = /(?<![\w.+])[\w.+]{0,64}@[a-z][\w.-]*/gi;
 const PRICE =
   /₹ ?\d+(?:,\d{2,3}\b)*|\b\d{1,6}(?:,\d{2,3}){0,2} ?(?:\/-|₹|rupees|रुप[येए]+|rs\b(?!\.? ?(?:puram|road|nagar)))/gi;
+const NAMED_AFTERWARDS =
+  /\b\d+ (?:is (?:my|the) (?:order|otp|ref|trans|txn|utr|invoice)|se (?:payment|gpay))/gi;
 /** The marks inside a code such as "INV-24/0815" or an amount such as "1,450.00". */
 const INSIDE_CODE = /^[-/_.,]?$/;
 
@@ -68,7 +70,9 @@ function referenceFrom(words: Word[], head: Word): Word[] {
   const fits = AMOUNTS.has(head.key)
     ? digits <= MOST_AMOUNT_DIGITS || links.length > 0
     : digits >= FEWEST_REFERENCE_DIGITS || isAnnounced;
-  return digits > 0 && fits ? [head, ...links, ...code] : [];
+  // "Payment done" is a whole remark, and the number after it is the phone.
+  const isLinked = links.at(-1)?.key !== 'done';
+  return digits > 0 && fits && isLinked ? [head, ...links, ...code] : [];
 }
 
 /** Drops numbers that are neither PIN nor phone: emails, UPI ids, prices and references. */
@@ -81,4 +85,5 @@ export function dropReferences(message: Message): void {
     }
   }
   takeMatches(message, PRICE, 'dropped');
+  takeMatches(message, NAMED_AFTERWARDS, 'dropped');
 }

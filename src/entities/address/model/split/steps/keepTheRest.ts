@@ -1,5 +1,6 @@
 import type {AddressText} from '../../address';
 import {
+  endsLine,
   isFree,
   isRun,
   lastOf,
@@ -11,24 +12,27 @@ import {
   type Run,
   type Word,
 } from '../message';
+import {isRelationAt, nameShapeOf} from '../nameShape';
 import {freePhrases, looksLikeAddress, SEPARATOR, textOf} from '../phrases';
-import {isOpener} from '../wordKinds';
 
 /** An address of up to this many characters is not worth a second line. */
 const SHORT_ADDRESS = 25;
 
-/** A form's title is the seller's own text: whatever stands above its first label. */
-function dropFormHeading(message: Message): void {
-  const labels = message.words.filter(word => word.role === 'label');
-  const isForm = ['name', 'address'].every(kind =>
-    labels.some(word => word.label === kind),
+/** Above the name stand a form's title, the goods or "HOME", unless the address itself does. */
+function dropHeading(message: Message): void {
+  const name = message.words.find(word => word.role === 'name');
+  const isForm = name?.label === 'name';
+  const heading = freePhrases(message).filter(
+    phrase => phrase[0].index < (name?.index ?? 0) && phrase[0].label === null,
   );
-  if (isForm) {
-    const top = labels.find(word => word.label !== 'other')?.index ?? 0;
-    const heading = freePhrases(message).filter(
-      phrase => phrase[0].index < top && phrase[0].label === null,
-    );
-    take(heading.some(looksLikeAddress) ? [] : heading.flat(), 'dropped');
+  const isAddressAbove = message.words
+    .slice(0, name?.index)
+    .some(word => word.role === 'place');
+  if (!isAddressAbove && !heading.some(looksLikeAddress)) {
+    const mayBeAddressee = (phrase: Run): boolean =>
+      isRelationAt(phrase, 0) ||
+      (!isForm && nameShapeOf(phrase)?.isClear === true);
+    take(heading.filter(phrase => !mayBeAddressee(phrase)).flat(), 'dropped');
   }
 }
 
@@ -45,11 +49,17 @@ function withoutLooseEnds(message: Message, part: Run): Word[] {
   );
 }
 
-/** "or" between two PINs, "M" before a phone and a blank "House no" say nothing. */
-function saysSomething(part: Word[]): boolean {
-  const isEmptyWord = (word: Word): boolean =>
-    word.kind === 'joining' || word.kind === 'filler';
-  return !part.every(isEmptyWord) && !(part.length === 1 && isOpener(part[0]));
+/** "or" between two PINs, and "M" or "no" before a phone, say nothing. */
+function saysSomething(message: Message, part: Run): boolean {
+  const next = wordAfter(message, part);
+  const isBeforePhone = next?.role === 'phone';
+  const isInAddress = isFree(next) && !endsLine(lastOf(part));
+  return !part.every(
+    word =>
+      word.kind === 'joining' ||
+      (word.kind === 'filler' && !isInAddress) ||
+      (word.kind === 'numbered' && isBeforePhone),
+  );
 }
 
 function printedText(part: Run): string {
@@ -78,13 +88,13 @@ function inTwoLines(parts: string[]): Pick<AddressText, 'line1' | 'line2'> {
 export function keepTheRest(
   message: Message,
 ): Pick<AddressText, 'line1' | 'line2'> {
-  dropFormHeading(message);
+  dropHeading(message);
   const parts = runsOf(message.words.filter(isFree), (_, word) =>
     SEPARATOR.test(word.before),
   )
     .map(part => withoutLooseEnds(message, part))
     .filter(isRun)
-    .filter(saysSomething);
+    .filter(part => saysSomething(message, part));
   take(parts.flat(), 'line');
   return inTwoLines(parts.map(printedText));
 }

@@ -1,6 +1,6 @@
 import {doubtful, type CheckedField} from '../../checkedField';
-import {isFree, take, type Message, type Word} from '../message';
-import {looksLikeAddress} from '../phrases';
+import {isFree, runsOf, take, type Message, type Word} from '../message';
+import {areParted, looksLikeAddress} from '../phrases';
 
 /** A PIN or a phone, with the words that it was read from. */
 export interface Reading {
@@ -29,15 +29,20 @@ function fromBlocks(words: Word[]): Word[] {
 /** Marks the From block, unless it holds the only address in the message. */
 export function markSender({words}: Message): void {
   const block = new Set(fromBlocks(words));
-  if (block.size === 0) {
+  const rest = words.filter(word => isFree(word) && !block.has(word));
+  if (block.size === 0 || looksLikeAddress(rest)) {
+    for (const word of block) {
+      word.isSenders = true;
+    }
     return;
   }
-  const rest = words.filter(word => isFree(word) && !block.has(word));
-  const fromLine = [...block].filter(word => word.label === 'from');
-  const nameOnly = looksLikeAddress(fromLine.filter(isFree)) ? [] : fromLine;
-  for (const word of looksLikeAddress(rest) ? block : nameOnly) {
-    word.isSenders = true;
-  }
+  // The only address is the receiver's, though the name above it may not be.
+  const name = words.filter(word => word.label === 'from' && isFree(word));
+  take(
+    runsOf(name, areParted).filter(phrase => !looksLikeAddress(phrase))[0] ??
+      [],
+    'aside',
+  );
 }
 
 /** Runs after the numbers are taken, because the sender's own still raise a doubt. */

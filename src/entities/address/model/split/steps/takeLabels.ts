@@ -44,7 +44,7 @@ export function takeLabels(message: Message): void {
     for (const word of [...label.words, ...answer]) {
       word.label = label.kind;
     }
-    if (label.kind !== 'printed' || answer.length === 0) {
+    if (label.kind !== 'printed' || !answer.some(isFree)) {
       take(label.words, 'label');
     }
   });

@@ -12,10 +12,12 @@ import {
 } from '../message';
 import {digitsOf, leadingPin} from '../phoneShapes';
 import {endsPhrase, SEPARATOR, startsPhrase} from '../phrases';
+import {isNumber} from '../wordKinds';
 import {receiversFirst, type Reading} from './sender';
 import {digitRuns} from './takePhones';
 
 const NEARLY_A_PIN = /^\w{5,7}$/;
+const INSIDE_DOOR_NUMBER = /^[-/]$/;
 const POSTAL_ZONE = /^\d{1,4}$/;
 
 /** "Plot 104233" and "Flat 101-102" have six digits too. */
@@ -24,22 +26,38 @@ function followsHouseWord(message: Message, first: Word): boolean {
   return previous?.kind === 'numbered' && !startsPhrase(message, first);
 }
 
+/** Two groups of three digits may also be a door number, as in "12-3-574-322". */
+function isSpacedPin(
+  message: Message,
+  first: Word,
+  second: Word,
+  isListed: boolean,
+): boolean {
+  const isInCode =
+    isNumber(message.words[first.index - 1]) &&
+    INSIDE_DOOR_NUMBER.test(first.before);
+  const closesAddress =
+    !followsHouseWord(message, first) &&
+    !startsPhrase(message, first) &&
+    endsPhrase(message, second);
+  const areNeighbours = Math.abs(Number(second.text) - Number(first.text)) <= 2;
+  if (isInCode) {
+    return false;
+  }
+  return isListed
+    ? closesAddress || !areNeighbours
+    : closesAddress && first.after === ' ';
+}
+
 function isPin(message: Message, groups: Word[], pins: PinDirectory): boolean {
   const [first, second] = groups;
   if (!first) {
     return false;
   }
   const isListed = pins.find(digitsOf(groups)) !== undefined;
-  const isHouse = followsHouseWord(message, first);
-  if (!second) {
-    return isListed || !isHouse;
-  }
-  const closesAddress =
-    !startsPhrase(message, first) && endsPhrase(message, second);
-  const isTwoHouses = Math.abs(Number(second.text) - Number(first.text)) <= 2;
-  return isListed
-    ? !(isTwoHouses && (isHouse || !closesAddress))
-    : closesAddress && !isHouse;
+  return second
+    ? isSpacedPin(message, first, second, isListed)
+    : isListed || !followsHouseWord(message, first);
 }
 
 function followsPinLabel(message: Message, run: Run): boolean {

@@ -1,7 +1,7 @@
 import {CITIES} from '../../cities';
-import {createLexicon, termsOf, wordSet} from '../../lexicon';
+import {createLexicon, keyOf, termsOf, wordSet} from '../../lexicon';
 import {statesOf, type PinRef} from '../../pinDirectory';
-import {STATE_CODE_LENGTH, STATES} from '../../states';
+import {STATES} from '../../states';
 import {COUNTRY_NAMES, STATE_WORDS} from '../../words/placeWords';
 import {
   addressStart,
@@ -9,25 +9,26 @@ import {
   touchesPlace,
   type Mention,
 } from '../mentions';
-import {take, type Message} from '../message';
+import {take, type Message, type Word} from '../message';
 import {freePhrases, textOf} from '../phrases';
 import {isOpener} from '../wordKinds';
 
 const COUNTRY = createLexicon([[true, termsOf(COUNTRY_NAMES)]]);
 const STATE_LABELS = wordSet(STATE_WORDS);
+const LONGEST_SHORT_FORM = 3;
 
 /** "India" on its own or after a place, but not in "Bank of India" or "Bharat Nagar". */
-function dropCountry(message: Message): void {
-  for (const {words, leading, following} of mentionsOf(
-    COUNTRY,
-    freePhrases(message),
-  )) {
-    const followsPlace = leading.some((_, start) => {
-      const text = textOf(leading.slice(start));
-      return STATES.find(text) ?? CITIES.find(text);
-    });
+function takeCountry(message: Message): void {
+  const phrases = freePhrases(message);
+  const start = addressStart(phrases);
+  for (const {words, leading, following} of mentionsOf(COUNTRY, phrases)) {
+    const followsPlace = leading
+      .map((_, position) => textOf(leading.slice(position)))
+      .some(text => STATES.find(text) ?? CITIES.find(text));
     const standsAlone =
-      leading.length === 0 && words[0].index > 0 && words[0].label !== 'name';
+      leading.length === 0 &&
+      words[0].index > start &&
+      words[0].label !== 'name';
     if (following.length === 0 && (standsAlone || followsPlace)) {
       take(words, 'place');
     }
@@ -38,67 +39,69 @@ function dropCountry(message: Message): void {
 function isPartOfName({leading, following}: Mention<string>): boolean {
   const [next] = following;
   const endsThere =
-    !next ||
-    STATE_LABELS.has(next.key) ||
-    next.kind === 'postal' ||
-    next.kind === 'joining' ||
-    CITIES.find(textOf(following));
+    following.every(word => word.kind === 'joining') ||
+    next?.kind === 'postal' ||
+    STATE_LABELS.has(next?.key ?? '') ||
+    CITIES.find(textOf(following)) !== undefined;
   return !endsThere || leading.at(-1)?.key === 'of';
+}
+
+function isShortForm({words, meaning}: Mention<string>): boolean {
+  const letters = words.map(word => word.key).join('');
+  return letters.length <= LONGEST_SHORT_FORM && letters !== keyOf(meaning);
+}
+
+function isTown(word: Word | undefined, record?: PinRef): boolean {
+  const key = word?.key ?? '';
+  const ownTowns = record ? [record.place, record.district].map(keyOf) : [];
+  return CITIES.find(key) !== undefined || ownTowns.includes(key);
 }
 
 /** A state that the PIN does not confirm must be written where a state belongs. */
 function standsAsState(
   message: Message,
-  {words, leading}: Mention<string>,
-): boolean {
-  const previous = leading.at(-1);
-  const followsCity = CITIES.find(previous?.key ?? '') !== undefined;
-  if (words[0].kind === 'joining' || isOpener(previous)) {
-    return false;
-  }
-  if (isCode(words)) {
-    return (
-      followsCity ||
-      (previous ? touchesPlace(message, words) && words.length > 1 : true)
-    );
-  }
-  return followsCity || !leading.some(word => word.kind === 'landmark');
-}
-
-function isCode(words: {key: string}[]): boolean {
-  return words.map(word => word.key).join('').length <= STATE_CODE_LENGTH;
-}
-
-function isState(
-  message: Message,
   mention: Mention<string>,
-  start: number,
   record?: PinRef,
 ): boolean {
-  const {words, meaning} = mention;
-  const {label, index} = words[0];
-  if (label === 'state') {
-    return true;
-  }
-  // Before the address, "M.P." is somebody's initials.
-  const isInitials =
-    isCode(words) && index < start && !touchesPlace(message, words);
-  if (isInitials || isPartOfName(mention)) {
-    return false;
-  }
+  const {words, leading, meaning} = mention;
+  const previous = leading.at(-1);
   const isConfirmed =
     record !== undefined && statesOf(record).includes(meaning);
-  return isConfirmed || standsAsState(message, mention);
+  // "or" and "as" are codes of states too.
+  if (!isConfirmed && (words[0].kind === 'joining' || isOpener(previous))) {
+    return false;
+  }
+  if (!previous || isTown(previous, record)) {
+    return true;
+  }
+  return isShortForm(mention)
+    ? touchesPlace(message, words) && (isConfirmed || words.length > 1)
+    : isConfirmed || !leading.some(word => word.kind === 'landmark');
+}
+
+function stateMentions(message: Message, record?: PinRef): Mention<string>[] {
+  const phrases = freePhrases(message);
+  const start = addressStart(phrases);
+  return mentionsOf(STATES, phrases).filter(mention => {
+    const {label, index} = mention.words[0];
+    // Above the address, "M.P." is somebody's initials.
+    const isInitials =
+      isShortForm(mention) &&
+      index < start &&
+      !touchesPlace(message, mention.words);
+    return (
+      label === 'state' ||
+      (!isInitials &&
+        !isPartOfName(mention) &&
+        standsAsState(message, mention, record))
+    );
+  });
 }
 
 /** Takes the state that the customer wrote, and returns its English name. */
 export function takeState(message: Message, record?: PinRef): string {
-  dropCountry(message);
-  const phrases = freePhrases(message);
-  const start = addressStart(phrases);
-  const mentions = mentionsOf(STATES, phrases).filter(mention =>
-    isState(message, mention, start, record),
-  );
+  takeCountry(message);
+  const mentions = stateMentions(message, record);
   // Delhi and Chandigarh are towns as well, and are left for that step.
   const plain = mentions.filter(
     ({words}) => words[0].label === 'state' || !CITIES.find(textOf(words)),
