@@ -3,15 +3,38 @@ import {onWhite, RGB_BYTES, type Pixels} from './pixels';
 
 const ALPHA_CHANNELS = 0;
 const BITS_PER_CHANNEL = 8;
+const SIGNATURE_BYTES = 8;
+const CHUNK_LENGTH_BYTES = 4;
+/** A chunk's length, type and checksum. */
+const CHUNK_FRAME_BYTES = 12;
+/** "IEND" */
+const END_CHUNK = 0x49454e44;
 
 /** Bytes may be a view of a larger buffer, and the codec takes whole buffers. */
 function ownBuffer(bytes: Uint8Array): ArrayBuffer {
   return new Uint8Array(bytes).buffer;
 }
 
+/** The codec trusts each chunk's stated length, and would grind through a false one. */
+function hasWholeChunks(buffer: ArrayBuffer): boolean {
+  const view = new DataView(buffer);
+  let offset = SIGNATURE_BYTES;
+  while (offset + CHUNK_FRAME_BYTES <= view.byteLength) {
+    if (view.getUint32(offset + CHUNK_LENGTH_BYTES) === END_CHUNK) {
+      return true;
+    }
+    offset += CHUNK_FRAME_BYTES + view.getUint32(offset);
+  }
+  return false;
+}
+
 /** Reads any colour type, depth and interlacing. Throws if the file is damaged. */
 export function decodePng(bytes: Uint8Array): Pixels {
-  const image = decode(ownBuffer(bytes));
+  const buffer = ownBuffer(bytes);
+  if (!hasWholeChunks(buffer)) {
+    throw new Error('The PNG is cut short');
+  }
+  const image = decode(buffer);
   const [firstFrame = new ArrayBuffer(0)] = toRGBA8(image);
   return {
     widthPx: image.width,

@@ -49,7 +49,8 @@ export function familyOf(piece: string): string {
   return FAMILY_BY_BLOCK[Math.floor(block)] ?? MAIN_FAMILY;
 }
 
+/** The families besides the main one that these texts need. */
 export function familiesFor(texts: readonly string[]): string[] {
   const letters = new Set(texts.join('').match(NOTO_LETTER));
-  return [...new Set([MAIN_FAMILY, ...Array.from(letters, familyOf)])];
+  return [...new Set(Array.from(letters, familyOf))];
 }

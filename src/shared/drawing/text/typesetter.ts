@@ -4,7 +4,7 @@ import type {GlyphRun} from '../glyph';
 import {cleanText} from './cleanText';
 import {joinRuns} from './joinRuns';
 import type {ShapeWord} from './openFont';
-import {familiesFor, familyOf, splitByScript} from './scripts';
+import {familiesFor, familyOf, MAIN_FAMILY, splitByScript} from './scripts';
 
 export type Weight = 'regular' | 'bold';
 
@@ -30,12 +30,12 @@ async function openFamily(source: FontSource, name: string): Promise<Family> {
   return {regular: openFont(regular), bold: openFont(bold)};
 }
 
-function createTypesetter(families: Map<string, Family>): Typesetter {
+function createTypesetter(
+  main: Family,
+  families: Map<string, Family>,
+): Typesetter {
   function shapePiece(piece: string, weight: Weight): GlyphRun {
-    const family = families.get(familyOf(piece));
-    if (!family) {
-      throw new Error(`The typesetter was not loaded for ${familyOf(piece)}`);
-    }
+    const family = families.get(familyOf(piece)) ?? main;
     return family[weight](piece);
   }
 
@@ -51,20 +51,34 @@ function createTypesetter(families: Map<string, Family>): Typesetter {
   };
 }
 
-const openFamiliesOf = cacheByObject<FontSource, Map<string, Family>>(
+const openingsOf = cacheByObject<FontSource, Map<string, Promise<Family>>>(
   () => new Map(),
 );
 
-/** Opens the fonts that these texts need. An opened font stays open. */
+/** An opened font stays open. One that failed is read again the next time. */
+async function openOnce(source: FontSource, name: string): Promise<Family> {
+  const openings = openingsOf(source);
+  const opening = openings.get(name) ?? openFamily(source, name);
+  openings.set(name, opening);
+  try {
+    return await opening;
+  } catch (error) {
+    openings.delete(name);
+    throw error;
+  }
+}
+
+/**
+ * Opens the fonts that these texts need. English and Hindi can always be set,
+ * and letters of any script that was not asked for count as missing.
+ */
 export async function loadTypesetter(
   source: FontSource,
   texts: readonly string[],
 ): Promise<Typesetter> {
-  const families = openFamiliesOf(source);
+  const families = new Map<string, Family>();
   for (const name of familiesFor(texts)) {
-    if (!families.has(name)) {
-      families.set(name, await openFamily(source, name));
-    }
+    families.set(name, await openOnce(source, name));
   }
-  return createTypesetter(families);
+  return createTypesetter(await openOnce(source, MAIN_FAMILY), families);
 }

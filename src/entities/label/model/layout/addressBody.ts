@@ -18,7 +18,7 @@ const DESIGNS = {wide: setWideReceiver, tall: setTallReceiver};
  * Text shrinks this far to keep its phrases whole. On a small label that is all
  * the way to 7 pt. On a large one, a single long line cannot make everything tiny.
  */
-const MOST_SHRINKAGE = 0.7;
+const MOST_SHRINKAGE_PT = 3;
 
 type Fitted = SetReceiver & {sizePt: number};
 
@@ -36,8 +36,7 @@ function setAtBestSize(plan: ReceiverPlan, format: LabelFormat): Fitted | null {
     return largest;
   }
   const maxPt = largest.sizePt;
-  const floorPt = Math.floor(maxPt * MOST_SHRINKAGE);
-  const minPt = Math.max(floorPt, format.address.minPt);
+  const minPt = Math.max(maxPt - MOST_SHRINKAGE_PT, format.address.minPt);
   const whole = atLargestSize({minPt, maxPt}, sizePt => {
     const set = setAt(sizePt);
     return set?.brokePhrase ? null : set;

@@ -10,20 +10,22 @@ export const RULE_MM = 0.25;
 
 /** A label is tall from this much room, in height and in height to width. */
 const TALL_MIN_HEIGHT_MM = 55;
-const TALL_MIN_ASPECT = 0.68;
+const TALL_MIN_ASPECT = 0.85;
 /** The largest address type, in points for each mm of width and of height. */
 const WIDE_PT_PER_MM = {width: 0.19, height: 0.34};
-const TALL_PT_PER_MM = {width: 0.235, height: 0.2};
+const TALL_PT_PER_MM = {width: 0.25, height: 0.2};
+const MAX_ADDRESS_PT = 30;
 
 /** Holds 41 modules, enough for a street, a town and a PIN. */
 const SMALL_LABEL_QR_MM = 17.5;
 const MAX_QR_MM = 40;
 /** The shares of the room that the QR code may take. */
 const WIDE_QR_SHARE = {width: 0.27, height: 0.52, narrowWidth: 0.36};
-const TALL_QR_SHARE = {width: 0.38, height: 0.32};
+const TALL_QR_SHARE = {width: 0.38, height: 0.29};
 
 /** Paper is endless, so text wraps rather than getting too small for 203 dpi. */
 const RECEIPT = {
+  ptPerMm: 0.235,
   minPt: 9.5,
   maxPt: 14,
   minFromPt: 7,
@@ -53,8 +55,12 @@ function limitedBy(room: Size, share: {width: number; height: number}): number {
   return Math.min(room.widthMm * share.width, room.heightMm * share.height);
 }
 
+function largestPt(idealPt: number): number {
+  return Math.min(Math.max(idealPt, MIN_ADDRESS_PT), MAX_ADDRESS_PT);
+}
+
 function wideFormat(room: Size): LabelFormat {
-  const maxPt = Math.max(limitedBy(room, WIDE_PT_PER_MM), MIN_ADDRESS_PT);
+  const maxPt = largestPt(limitedBy(room, WIDE_PT_PER_MM));
   return {
     design: 'wide',
     address: {minPt: MIN_ADDRESS_PT, maxPt},
@@ -69,7 +75,7 @@ function wideFormat(room: Size): LabelFormat {
 }
 
 function tallFormat(room: Size): LabelFormat {
-  const maxPt = Math.max(limitedBy(room, TALL_PT_PER_MM), MIN_ADDRESS_PT);
+  const maxPt = largestPt(limitedBy(room, TALL_PT_PER_MM));
   return {
     design: 'tall',
     address: {minPt: MIN_ADDRESS_PT, maxPt},
@@ -88,7 +94,7 @@ export function formatFor(room: Size): LabelFormat {
 }
 
 export function receiptFormatFor(widthMm: number): LabelFormat {
-  const maxPt = Math.min(widthMm * TALL_PT_PER_MM.width, RECEIPT.maxPt);
+  const maxPt = Math.min(widthMm * RECEIPT.ptPerMm, RECEIPT.maxPt);
   return {
     design: 'tall',
     address: {minPt: Math.min(RECEIPT.minPt, maxPt), maxPt},

@@ -10,7 +10,7 @@ import type {Parcel} from './paymentBox';
 import type {QrPlan} from './qrPlan';
 
 /** Multiples of the address's type size. A long name gives up its extra size first. */
-const NAME_SIZE = {most: 1.3, least: 1.05};
+const NAME_SIZE = {most: 1.35, least: 1.1};
 const SMALL_PRINT_SIZE = 0.65;
 
 /** One way to set the receiver's part of a label, which may or may not fit. */
@@ -49,7 +49,7 @@ function addName(column: TextColumn, plan: ReceiverPlan): void {
   };
   const oneLine = shrunkToWidth(plan.typesetter, name, largest, column.widthMm);
   const sizePt = Math.max(oneLine.sizePt, plan.sizePt * NAME_SIZE.least);
-  column.addText(name, {sizePt, weight: 'bold'});
+  column.addParagraph(linePhrases([name], {sizePt, weight: 'bold'}, 'run-on'));
 }
 
 /** The name, the street and the town, with `ending` following on from the state. */
@@ -58,7 +58,8 @@ export function addAddress(
   plan: ReceiverPlan,
   ending: Phrase[] = [],
 ): void {
-  const {line1, line2, city, state} = plan.address;
+  const {line1, line2, city} = plan.address;
+  const state = plan.address.state === city ? '' : plan.address.state;
   const phrasesOf = (...lines: string[]): Phrase[] =>
     linePhrases(lines, {sizePt: plan.sizePt, weight: 'regular'}, plan.flow);
 

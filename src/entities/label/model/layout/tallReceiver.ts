@@ -17,16 +17,20 @@ import {
 /** Multiples of the address's type size. */
 const PIN_SIZE = 2;
 const SPACE_BEFORE_TO = 0.3;
-/** Narrower labels have no room to spare for the words "To" and "PIN". */
-const MIN_CAPTIONED_WIDTH_MM = 80;
+/** Beside a QR code there is height to spare, however small the address is set. */
+const PT_PER_QR_MM = 0.6;
+/** Smaller labels have no room to spare for the words "To" and "PIN". */
+const MIN_CAPTIONED_SIDE_MM = 80;
 
 function hasCaptions({room}: ReceiverPlan): boolean {
-  return room.widthMm >= MIN_CAPTIONED_WIDTH_MM;
+  return Math.min(room.widthMm, room.heightMm) >= MIN_CAPTIONED_SIDE_MM;
 }
 
 /** The PIN over the phone number, standing level with the foot of the QR code. */
 function drawPinRow(plan: ReceiverPlan): Drawing {
-  const {typesetter, room, address, qr, sizePt} = plan;
+  const {typesetter, room, address, qr} = plan;
+  const {sideMm = 0, quietMm = 0} = qr ?? {};
+  const sizePt = Math.max(plan.sizePt, Math.round(sideMm * PT_PER_QR_MM));
   const widthMm = room.widthMm - qrClearanceMm(qr);
   const column = new TextColumn(typesetter, {widthAt: () => widthMm});
 
@@ -44,7 +48,6 @@ function drawPinRow(plan: ReceiverPlan): Drawing {
   addOnOneLine(address.pin, {sizePt: sizePt * PIN_SIZE, weight: 'bold'});
   addOnOneLine(phoneText(address), {sizePt, weight: 'regular'});
 
-  const {sideMm = 0, quietMm = 0} = qr ?? {};
   const footMm = Math.max(column.heightMm, quietMm + sideMm);
   return {
     widthMm: room.widthMm,
