@@ -1,0 +1,40 @@
+export interface Row {
+  /** As a spreadsheet shows it, counted from 1. */
+  number: number;
+  cells: string[];
+}
+
+/** One sheet of a file, as text, without its empty rows. */
+export interface Grid {
+  sheetName: string;
+  rows: Row[];
+}
+
+export interface Grids {
+  kind: 'grids';
+  grids: Grid[];
+}
+
+/** Exports write '411001 or ="411001" so that Excel leaves a number alone. */
+const TEXT_GUARD = /^['`’](?=[\d+#=-]|\w+$)|^="(.*)"$/;
+const INVISIBLE_MARKS = /[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
+const MEANS_EMPTY =
+  /^([-–—.?]+|#?n[/.]?a\.?|nan|nil|null|none|#[a-z/0]+[!?])$/i;
+
+function tidyCell(cell: string): string {
+  if (cell === '') {
+    return '';
+  }
+  const text = cell.replace(INVISIBLE_MARKS, '').trim();
+  return MEANS_EMPTY.test(text) ? '' : text.replace(TEXT_GUARD, '$1');
+}
+
+/** Null for a row that holds nothing. */
+export function toRow(number: number, rawCells: string[]): Row | null {
+  const cells = rawCells.map(tidyCell);
+  return cells.some(Boolean) ? {number, cells} : null;
+}
+
+export function filledCells({cells}: Row): string[] {
+  return cells.filter(Boolean);
+}
