@@ -8,7 +8,7 @@ const OFFICE_RANK = /\s*\b([HSB]\.O|G\.?P\.?O|[HSB]O|MDG|Mukhya)\b.*/;
 const DISTRICT_TAG = /\s*[([*].*|-([A-Z]{1,3}|kla)$/;
 /** "Ambala City", "Bhilai 1" and "Katwa - II" are parts of a town. */
 const PART_OF_TOWN =
-  /([ -]+(city|town|cantt|jn|junction|goa|sub-division|east|west|north|south|rural|urban|sadar|bazaa?r|fort|r\.? ?s|i+|\d+)\.?)+$/i;
+  /([ -]+(city|town|cantt|jn|junction|goa|sector|sub-division|east|west|north|south|rural|urban|sadar|bazaa?r|fort|r\.? ?s|i+|\d+)\.?)+$/i;
 const INSTITUTION = new RegExp(
   `\\b(${[
     'college|university|school|institute|academy|campus|hospital',

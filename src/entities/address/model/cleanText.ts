@@ -1,11 +1,12 @@
+import {toAsciiDigits} from '@/shared/lib/numbers';
+
 export interface CleanText {
   text: string;
   /** For each position in `text`, the position in the original that it came from. */
   origins: number[];
 }
 
-const INDIC_DIGIT = /(?=\p{Nd})[\u0966-\u0d6f]/u;
-const INDIC_LETTER = /[\u0900-\u0d7f]/;
+const INDIAN_SCRIPT = /[\u0900-\u0d7f]/;
 const JOINER = /\u200c|\u200d/;
 const VIRAMA = /\u094d|\u09cd|\u0a4d|\u0acd|\u0b4d|\u0bcd|\u0c4d|\u0ccd|\u0d4d/;
 const INVISIBLE = /[\p{Cf}\p{Cc}\p{Cs}]|\ufe0e|\ufe0f/u;
@@ -29,18 +30,13 @@ const PLAIN_MARKS: Record<string, string> = {
   '\u20e3': ')',
 };
 
-/** Every Indian script keeps its zero at the same place in a row of sixteen. */
-function asciiDigit(digit: string): string {
-  return String((digit.charCodeAt(0) - '०'.charCodeAt(0)) % 16);
-}
-
 function isPlain(character: string): boolean {
   return (character >= ' ' && character <= '~') || '\n\t'.includes(character);
 }
 
 function cleanCharacter(character: string, before = '', after = ''): string {
-  if (INDIC_LETTER.test(character)) {
-    return INDIC_DIGIT.test(character) ? asciiDigit(character) : character;
+  if (INDIAN_SCRIPT.test(character)) {
+    return toAsciiDigits(character);
   }
   if (LINE_BREAK.test(character)) {
     return after === '\n' ? '' : '\n';

@@ -20,6 +20,16 @@ export function statesOf({state, otherStates = []}: PinRef): string[] {
   return [state, ...otherStates];
 }
 
+/** A PIN from another state than the written one says nothing about the town. */
+export function ifInState(
+  record: PinRef | undefined,
+  state: string,
+): PinRef | undefined {
+  return record && state && !statesOf(record).includes(state)
+    ? undefined
+    : record;
+}
+
 /** A test of whether a name is that of a place around a PIN. */
 export function placeTestFor(
   pins: PinDirectory,

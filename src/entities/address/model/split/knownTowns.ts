@@ -1,7 +1,12 @@
 import {CITIES} from '../cities';
 import {createLexicon, keyOf, wordSet} from '../lexicon';
 import type {PinRef} from '../pinDirectory';
-import {CITY_WORDS, DISTRICT_WORDS, TOWN_PARTS} from '../words/placeWords';
+import {
+  CITY_WORDS,
+  DISTRICT_WORDS,
+  INSTITUTES,
+  TOWN_PARTS,
+} from '../words/placeWords';
 import {mentionsOf, type Mention} from './mentions';
 import type {Run, Word} from './message';
 import {textOf} from './phrases';
@@ -16,6 +21,7 @@ export interface Town {
 const CITY_LABELS = wordSet(CITY_WORDS);
 const DISTRICT_LABELS = wordSet(DISTRICT_WORDS);
 const PARTS = wordSet(TOWN_PARTS);
+const OWNERS = wordSet(`of ${INSTITUTES}`);
 
 export function isDistrictLabel(word: Word): boolean {
   return DISTRICT_LABELS.has(word.key);
@@ -50,7 +56,7 @@ function toTown(mention: Mention<unknown>): Town[] {
   const isOwned =
     previous?.kind === 'postal' ||
     previous?.kind === 'landmark' ||
-    previous?.key === 'of';
+    OWNERS.has(previous?.key ?? '');
   if (isOwned && labels.length === 0) {
     return [];
   }

@@ -14,7 +14,7 @@ import {
 import {endsPhrase, startsPhrase} from './phrases';
 import {isAddressWord, isNumber, isOpener, isProper} from './wordKinds';
 
-export interface Label {
+export interface FormLabel {
   kind: LabelKind;
   words: Run;
 }
@@ -34,7 +34,7 @@ const MOST_HINT_WORDS = 12;
 const FEWEST_DIGITS = 5;
 
 /** "Full address with PIN code" is one label, and its first head gives its kind. */
-function readLabel(message: Message, first: Word): Label | null {
+function readLabel(message: Message, first: Word): FormLabel | null {
   const opensPhrase = startsPhrase(message, first);
   const reach = wordsWhile(
     message.words,
@@ -106,13 +106,14 @@ function isLongNumberAt({words}: Message, start: number): boolean {
 }
 
 /** Most label words also occur in addresses, so each kind needs its own proof. */
-function isUsedAsLabel(message: Message, {kind, words}: Label): boolean {
+function isUsedAsLabel(message: Message, {kind, words}: FormLabel): boolean {
   const last = lastOf(words);
   const next = message.words[last.index + 1];
   const opensPhrase = startsPhrase(message, words[0]);
   const hasColon = COLON.test(last.after);
   const isMarked = hasColon || (opensPhrase && DASH_OR_ARROW.test(last.after));
   const fillsLine = startsLine(words[0]) && endsLine(last);
+  const asksForName = words.some(word => HEADS.find(word.key) === 'name');
   const isBareNumber =
     next !== undefined &&
     !endsLine(last) &&
@@ -136,9 +137,9 @@ function isUsedAsLabel(message: Message, {kind, words}: Label): boolean {
     case 'from':
       return isMarked || fillsLine || (startsLine(words[0]) && isProper(next));
     case 'printed':
-      return isMarked || words.some(word => HEADS.find(word.key) === 'name');
+      return isMarked || asksForName;
     case 'other':
-      return isMarked && opensPhrase;
+      return (isMarked || asksForName) && opensPhrase;
     case 'landmark':
       return isMarked || fillsLine || isOpener(next);
     case 'part':
@@ -150,14 +151,14 @@ function isUsedAsLabel(message: Message, {kind, words}: Label): boolean {
 }
 
 /** The label that starts at a word, if one does. */
-export function labelAt(message: Message, first: Word): Label | null {
+export function labelAt(message: Message, first: Word): FormLabel | null {
   const mayStart =
     QUALIFIERS.has(first.key) || HEADS.matchAt(message.words, first.index);
   const bare = mayStart ? readLabel(message, first) : null;
   if (!bare) {
     return null;
   }
-  const label: Label = {
+  const label: FormLabel = {
     kind: bare.kind,
     words: [...bare.words, ...hintAfter(message, lastOf(bare.words))],
   };

@@ -44,9 +44,11 @@ export interface Message extends CleanText {
   words: Word[];
 }
 
-/** A scan's O and l between digits stay in the number, which is then seen to be faulty. */
-const WORD =
-  /\d(?:[\dOoIl]*\d)?|\p{L}(?:[\p{L}\p{M}]|\u200c|\u200d|'(?=\p{L}))*/gu;
+/** A scan's O, l or S in place of a digit stays in the number, which is then seen to be faulty. */
+const MISREAD_ENDS = String.raw`(?=\w{0,2}\d)[\dOIl][\dOoIlSBZ]{3,12}[\dOoIl]\b`;
+const DIGITS = String.raw`\d(?:[OoIlSBZ]{0,3}\d)*`;
+const LETTERS = String.raw`\p{L}(?:[\p{L}\p{M}]|\u200c|\u200d|'(?=\p{L}))*`;
+const WORD = new RegExp(`${MISREAD_ENDS}|${DIGITS}|${LETTERS}`, 'gu');
 
 export function readMessage(original: string): Message {
   const {text, origins} = cleanText(original);

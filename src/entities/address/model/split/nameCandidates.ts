@@ -1,5 +1,9 @@
 import {wordSet} from '../lexicon';
-import {WORDS_AFTER_NAME, WORDS_BEFORE_NAME} from '../words/nameWords';
+import {
+  SENDING_WORDS,
+  WORDS_AFTER_NAME,
+  WORDS_BEFORE_NAME,
+} from '../words/nameWords';
 import {
   endsLine,
   isFree,
@@ -30,6 +34,9 @@ import {isNumber, isProper, isSmallTalk} from './wordKinds';
 
 const BEFORE_NAME = wordSet(WORDS_BEFORE_NAME);
 const AFTER_NAME = wordSet(WORDS_AFTER_NAME);
+const SENDING = wordSet(SENDING_WORDS);
+/** As far back as "send" is in "send the two blue ones to". */
+const VERB_REACH = 6;
 const SELF_INTRODUCTION = /\b(?:this is|i am|i'?m|myself)$/i;
 
 function clearIf(isClear: boolean, shape: NameShape): NameShape {
@@ -48,9 +55,19 @@ function isBeforePhone(message: Message, words: Run): boolean {
   );
 }
 
+function isSentTo({words}: Message, [{index}]: Run): boolean {
+  const before = words.slice(Math.max(0, index - VERB_REACH), index);
+  const last = before.at(-1);
+  return (
+    (last?.key === 'to' || last?.key === 'for') &&
+    (last.role === 'label' || before.some(word => SENDING.has(word.key)))
+  );
+}
+
 function isIntroduced(message: Message, words: Run): boolean {
   const next = wordAfter(message, words);
   return (
+    isSentTo(message, words) ||
     BEFORE_NAME.has(wordBefore(message, words)?.key ?? '') ||
     (next?.before === ' ' && AFTER_NAME.has(next.key))
   );
@@ -78,6 +95,15 @@ function labelledShapeOf(phrase: Run): NameShape | null {
     : shape;
 }
 
+/** "Hostel name" and "gaon ka naam" ask for the name of something else. */
+function hasOwner({words}: Message, answer: Run): boolean {
+  let previous = words[answer[0].index - 1];
+  while (previous?.role === 'label' && previous.label === 'name') {
+    previous = words[previous.index - 1];
+  }
+  return previous?.after === ' ' && isFree(previous) && !isNumber(previous);
+}
+
 /** The answers to "Name:" labels. */
 export function labelledNames(message: Message, phrases: Run[]): NameShape[] {
   return phrases
@@ -86,7 +112,10 @@ export function labelledNames(message: Message, phrases: Run[]): NameShape[] {
         phrase[0].label === 'name' &&
         wordBefore(message, phrase)?.role === 'label',
     )
-    .flatMap(phrase => labelledShapeOf(phrase) ?? []);
+    .flatMap(phrase => {
+      const shape = labelledShapeOf(phrase);
+      return shape ? clearIf(!hasOwner(message, phrase), shape) : [];
+    });
 }
 
 /** Names in the middle of talk. Only "send to Ravi Kumar" and its like are clear. */
@@ -123,7 +152,10 @@ function mayRival(first: NameShape, {words}: NameShape): boolean {
   const isPerson = first.words.length > 1 && !isShop(first.words);
   const signs = [words.length > 1, fillsLine(words)];
   const isLikely = isPerson ? signs.every(Boolean) : signs.includes(true);
-  return !isShop(words) && (isLikely || isTitle(words[0]));
+  return (
+    words[0].label === 'to' ||
+    (!isShop(words) && (isLikely || isTitle(words[0])))
+  );
 }
 
 /** Names written above the street address, or at the start of its first phrase. */

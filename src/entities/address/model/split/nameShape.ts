@@ -1,7 +1,14 @@
 import {createLexicon, termsOf, wordSet} from '../lexicon';
-import {RELATIONS, SHOP_WORDS, WORDS_AFTER_PLACE} from '../words/nameWords';
+import {
+  FORMS_OF_ADDRESS,
+  PREMISES_WORDS,
+  RELATIONS,
+  SHOP_WORDS,
+  TRADE_WORDS,
+  WORDS_AFTER_PLACE,
+} from '../words/nameWords';
 import {isRun, lastOf, type Run, type Word} from './message';
-import {hasPlaceEnding, isTitle} from './phrases';
+import {hasPlaceEnding, isTitle, textOf} from './phrases';
 import {isAddressWord, isNumber, isOpener, isProper} from './wordKinds';
 
 /** The words at the start of a phrase that could be a name. */
@@ -13,8 +20,14 @@ export interface NameShape {
 
 const RELATION = createLexicon([[true, termsOf(RELATIONS)]]);
 const SHOPS = wordSet(SHOP_WORDS);
+const PREMISES = wordSet(PREMISES_WORDS);
+const TRADES = wordSet(TRADE_WORDS);
+const CALLS = wordSet(FORMS_OF_ADDRESS);
 const FOLLOWS_PLACE = wordSet(WORDS_AFTER_PLACE);
 const INITIALS = /^(?:[a-z]|[A-Z]{1,2})$/;
+const RELATION_WITHOUT_SLASH = /^[sdwc]o$/;
+/** "Pala P.O" is a post office, though "Thomas P.O" is a man. */
+const POST_OFFICE = /\bp\W{0,2}o$/i;
 const ORDINAL = /^(?:st|nd|rd|th)$/;
 const MOST_NAME_WORDS = 4;
 const MOST_SHOP_WORDS = 7;
@@ -25,12 +38,27 @@ export const USUAL_NAME_WORDS = 2;
 export function isRelationAt(words: Word[], position: number): boolean {
   const word = words[position];
   const isInitials = word?.index === 0 && word.after.includes('.');
-  return !isInitials && RELATION.matchAt(words, position) !== undefined;
+  const lacksSlash =
+    word?.before === ' ' &&
+    RELATION_WITHOUT_SLASH.test(word.key) &&
+    word.after === ' ' &&
+    isProper(words[position + 1]);
+  return (
+    lacksSlash ||
+    (!isInitials && RELATION.matchAt(words, position) !== undefined)
+  );
+}
+
+function isTrade({key, kind}: Word): boolean {
+  return kind === 'goods' || TRADES.has(key) || SHOPS.has(key);
 }
 
 export function isShop(words: Run): boolean {
+  const {key} = lastOf(words);
+  const endsAsShop =
+    SHOPS.has(key) || (PREMISES.has(key) && words.slice(1, -1).some(isTrade));
   const hasMessrs = words[0].key === 'm' && words[0].after === '/';
-  return hasMessrs || (words.length > 1 && SHOPS.has(lastOf(words).key));
+  return hasMessrs || (words.length > 1 && endsAsShop);
 }
 
 function isFullWord(word: Word): boolean {
@@ -85,7 +113,7 @@ function startsAddress(word: Word, position: number, phrase: Word[]): boolean {
 function endsPlainly(name: Run, rest: Word[]): boolean {
   const [next, afterNext] = rest;
   if (!next || isRelationAt(rest, 0)) {
-    return true;
+    return !POST_OFFICE.test(textOf(name));
   }
   // In "Suresh K 12 Main Road", K is an initial or a block.
   const mayBeInitial = !isNumber(next) && !isOpener(next) && next.after === ' ';
@@ -101,7 +129,9 @@ function endsPlainly(name: Run, rest: Word[]): boolean {
     );
   }
   const isBuildingsNumber =
-    isNumber(next) && (!afterNext || !next.before.includes(' '));
+    isNumber(next) &&
+    (!next.before.includes(' ') ||
+      rest.slice(1).every(word => word.before === ''));
   return (
     !isBuildingsNumber &&
     (isShop(name) || fullWordCount(name) < MOST_NAME_WORDS)
@@ -124,7 +154,8 @@ function guessName(words: Run): Word[] {
 }
 
 /** Reads the name that a phrase starts with, if it may start with one. */
-export function nameShapeOf(phrase: Word[]): NameShape | null {
+export function nameShapeOf(written: Word[]): NameShape | null {
+  const phrase = written.slice(CALLS.has(written[0]?.key ?? '') ? 1 : 0);
   const end = phrase.findIndex(startsAddress);
   const head = end < 0 ? phrase : phrase.slice(0, end);
   const last = head.at(-1);

@@ -17,7 +17,11 @@ const MOBILE_AFTER_PLUS = /^910?[6-9]\d{9}$/;
 const AREA_CODE_THEN_NUMBER =
   /^(?:0\d{2,4} [2-6]\d{5,7}|(?:91 )?0?(?:79|80) [2-6]\d{3} ?\d{4}|0\d{3} [2-4]\d\d \d{4}|91 \d{3} [2-4]\d{6})$/;
 const LANDLINE = /^(?:91|0)[1-5]\d{9}$/;
-const FOREIGN_PREFIX = /^00(?!91)[1-9]/;
+/** Large cities whose area codes start as a mobile does. */
+const CITY_LANDLINE =
+  /^0(?:(?:79|80)[2-4]\d|(?:612|651|674|712|731|755|821|824|832|866|891)2)\d{6}$/;
+/** Written without a plus: any code after 00, or that of Britain, Nepal or a Gulf state. */
+const FOREIGN_PREFIX = /^00(?!91)[1-9]|^(?:44 7|977 9|(?:966|971) 5)/;
 
 export function digitsOf(groups: Word[]): string {
   return groups.map(group => group.text).join('');
@@ -27,17 +31,24 @@ export function hasPlus([first]: Word[]): boolean {
   return first?.before.trimEnd().endsWith('+') ?? false;
 }
 
+function spaced(groups: Word[]): string {
+  return groups.map(group => group.text).join(' ');
+}
+
 export function isForeign(groups: Word[]): boolean {
-  const digits = digitsOf(groups);
   return hasPlus(groups)
-    ? !digits.startsWith('91')
-    : FOREIGN_PREFIX.test(digits);
+    ? !digitsOf(groups).startsWith('91')
+    : FOREIGN_PREFIX.test(spaced(groups));
 }
 
 /** "080 2345 6789" has the digits of a mobile, so only its grouping gives it away. */
 export function isLandline(groups: Word[]): boolean {
-  const grouped = groups.map(group => group.text).join(' ');
-  return AREA_CODE_THEN_NUMBER.test(grouped) || LANDLINE.test(digitsOf(groups));
+  const digits = digitsOf(groups);
+  return (
+    AREA_CODE_THEN_NUMBER.test(spaced(groups)) ||
+    LANDLINE.test(digits) ||
+    CITY_LANDLINE.test(digits)
+  );
 }
 
 export function isMobile(groups: Word[]): boolean {

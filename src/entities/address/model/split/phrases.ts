@@ -1,7 +1,14 @@
 import {wordSet} from '../lexicon';
 import {PLACE_ENDINGS} from '../words/addressWords';
 import {TITLES} from '../words/nameWords';
-import {isFree, runsOf, type Message, type Run, type Word} from './message';
+import {
+  endsLine,
+  isFree,
+  runsOf,
+  type Message,
+  type Run,
+  type Word,
+} from './message';
 import {
   isAddressWord,
   isNumber,
@@ -16,8 +23,8 @@ export const SEPARATOR = /[\n\t,;|।॥!?>]|\.\.|--|\/\/|__|^[*~_]$| [*~_] /;
 const PAUSE = /[:=()[\]{}"]|[-/] | [-/]/;
 const BRACKET = /[()[\]{}]/;
 const FORMATTING = /[*_~`]/g;
-/** A longer word before a full stop or slash is not an initial or a short form. */
-const LONGEST_SHORT_FORM = 2;
+/** Initials, and words with no vowel such as "Pvt". A full stop after one ends nothing. */
+const SHORT_FORM = /^(?:..?|[b-df-hj-np-tv-xz]+)$/;
 
 const TITLE_KEYS = wordSet(TITLES);
 /** Bhatnagar is the one common surname with such an ending. */
@@ -31,7 +38,7 @@ export function isTitle(word: Word): boolean {
 
 function isShortForm(word: Word): boolean {
   const isWholeWord = word.key.length > 1 && isSmallTalk(word);
-  return word.key.length <= LONGEST_SHORT_FORM && !isWholeWord;
+  return SHORT_FORM.test(word.key) && !isWholeWord;
 }
 
 /** Whether the marks between two neighbours end a phrase. */
@@ -40,14 +47,16 @@ export function areParted(previous: Word, word: Word): boolean {
   if (gap === ' ' || gap === '') {
     return false;
   }
-  if (SEPARATOR.test(gap) || BRACKET.test(gap)) {
+  if (SEPARATOR.test(gap) || (BRACKET.test(gap) && !isTitle(previous))) {
     return true;
   }
   if (isOpener(previous) || isTitle(previous) || previous.key === 'o') {
     return false;
   }
   const isStop = gap.includes('.') || gap.includes('/');
-  const isInitial = word.key.length === 1 && gap === '.';
+  const isInitial =
+    word.key.length === 1 &&
+    (gap === '.' || (endsLine(word) && !isNumber(word)));
   return PAUSE.test(gap) || (isStop && !isShortForm(previous) && !isInitial);
 }
 

@@ -4,7 +4,7 @@ import {judgePhones} from '../checkPhone';
 import {judgePins} from '../checkPin';
 import {completeAddress} from '../completeAddress';
 import type {LocationResult} from '../findLocation';
-import {placeTestFor, type PinDirectory} from '../pinDirectory';
+import {ifInState, placeTestFor, type PinDirectory} from '../pinDirectory';
 import {holdsAddress} from './holdsAddress';
 import {MAX_MESSAGE_LENGTH, readMessage} from './message';
 import {messageSpans, type MessageSpan} from './messageSpans';
@@ -66,7 +66,7 @@ export function splitAddress(
   dropSender(message);
   dropChatter(message);
   const state = takeState(message, record);
-  const city = takeTown(message, record, hasName);
+  const city = takeTown(message, ifInState(record, state), hasName);
   const name = hasName
     ? takeName(message, isNearbyPlace)
     : doubtful('name', 'missing');

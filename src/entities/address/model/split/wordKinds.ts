@@ -38,10 +38,15 @@ for (const [kind, list] of LISTS) {
   wordSet(list).forEach(key => KINDS.set(key, kind));
 }
 
-const STARTS_WITH_DIGIT = /^\d/;
+const DIGIT = /\d/;
+/** As in "hiiii" and "pleaseee". */
+const DRAWN_OUT = /([a-z])\1{2,}/g;
 
 export function kindOf(key: string): WordKind {
-  return KINDS.get(key) ?? (STARTS_WITH_DIGIT.test(key) ? 'number' : 'proper');
+  if (DIGIT.test(key)) {
+    return 'number';
+  }
+  return KINDS.get(key) ?? KINDS.get(key.replace(DRAWN_OUT, '$1')) ?? 'proper';
 }
 
 function isOneOf(...kinds: WordKind[]): (word?: Kinded) => boolean {

@@ -44,10 +44,12 @@ export const AREA_WORDS = `
   बाग गंज बाजार मार्केट मंडी पेठ पुरा बस्ती टोला खंड कुंज पार्क टाउन लाइंस लाइन अपार्टमेंट बिल्डिंग टावर
   भवन निवास सदन मंजिल मंदिर मस्जिद गुरुद्वारा स्कूल विद्यालय कॉलेज अस्पताल हॉस्पिटल बैंक होटल स्टेशन स्टैंड
   बस टंकी पंप पास सामने पीछे बगल ढाणी
-  prestige brigade sobha godrej dlf hiranandani royal golden silver grand imperial majestic platinum
+  prestige brigade sobha godrej dlf hiranandani grand imperial majestic platinum
   sunshine sunrise skyline horizon galaxy palm palms river riverside lakeside hillside sea breeze nest
   abode haven habitat heritage harmony residential commercial housing cooperative cottages estates
   boulevard drive corner ridge field fields grove island port fort canal feet ft
+  lodha salarpuria supertech omaxe unitech kalpataru casagrand mahagun rustomjee provident
+  op operative
 `;
 
 /** Endings that make a word a place, and that people's names do not have. */

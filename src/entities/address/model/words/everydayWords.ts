@@ -22,12 +22,12 @@ export const EVERYDAY_WORDS = `
   hope like wait start open close closed drop pick collect hand ring bell accept accepted allowed add
   added save saved select selected type read unread reachable switched use using used placed place
   actually exactly maybe instead earlier previous usual per etc own right left side way thing
-  didi dii bhabhi behen behan mummy papa beti beta dost ghar kal subah shaam raat din baje shaadi shadi
+  didi dii bhabhi behen behan mummy papa beti beta dost ghar kal subah shaam raat baje shaadi shadi
   saman samaan maal wala wali wale bhi toh koi kuch sab bahut bohot thoda ek naya naye purana mil aa
   ja jaye liye saath sath bol baat agar jab phir fir bas mat wahi woh wo naam pata mai
   सर दीदी भाभी बहन मम्मी पापा बेटी बेटे दोस्त घर कल सुबह शाम रात दिन बजे शादी वाला वाली वाले भी तो कोई कुछ सब
   बहुत एक नया नए पुराना मिल आ जाए लिए साथ बोल बात अगर फिर मत वही वह नाम पता फोन मोबाइल पिन लोकेशन नीचे फॉर्म
-  age lovely pretty amazing excellent wonderful cute cool glad excited big little long short high
+  age pretty amazing excellent wonderful cute cool glad excited big little long short high
   low heavy light dark bright plain simple special regular normal express standard ready pending final
   latest current temporary official personal separate different similar single double few less least
   most enough such even ago ahead along among between during except through without upon into onto
@@ -39,12 +39,17 @@ export const EVERYDAY_WORDS = `
   group channel profile account notification missed encrypted tap learn search typing cart
   checkout summary subtotal method mode standard estimated arriving proceed continue submit apply
   manager principal director officer secretary incharge department dept admin staff
+  do co set royal golden silver referred recommended suggested
+  advocate consultant physician surgeon designer architect engineer accountant chartered executive
+  founder ceo chairman partner sales marketing interior mbbs bds bams llb mba phd com retd
+  volte lte jio airtel delhivery dtdc ekart bluedart xpress xpressbees shiprocket shadowfax ecom surface
+  registered undelivered
 `;
 
 /** What people order. With a number, these are an order and not a house. */
 export const GOODS_WORDS = `
   saree sarees sari kurti kurtis kurta kurtas suit suits dress dresses dupatta dupattas lehenga blouse
-  shirt shirts tshirt tshirts top tops jeans pant pants leggings nighty frock gown shawl stole bedsheet
+  shirt shirts tshirt tshirts top tops jeans pants leggings nighty frock gown shawl stole bedsheet
   bedsheets bag bags shoes sandals earrings jhumka jhumkas necklace bangles bracelet chain watch soap
   soaps oil cream candle candles pickle cake books toy toys gift gifts hamper combo sets piece pieces pc
   pair pairs packet packets box boxes bottle bottles jar jars kg gms grams ml litre dozen metre meters
@@ -59,13 +64,13 @@ export const GOODS_WORDS = `
 
 /** Words that only join others. Left hanging at the edge of a line, they are dropped. */
 export const JOINING_WORDS = `
-  to at in on of for from with and or the an as ka ki ke ko se me mein pe par aur ya tak
+  to at in on of for from with and or the an as ka ki ke ko se me mein pe par aur ya
   का की के को से में पर पे और या तक व एवं
 `;
 
 /** Words that are talk beside talk, and part of a name or a house number beside one. */
 export const FILLER_WORDS = `
-  a b c d e f g h j k l m n o p q r s t u v w x y z up will may do de di diya kar kr ho na le lo ji bhai
-  ben anna akka gaya gayi
+  a b c d e f g h j k l m n o p q r s t u v w x y z up will may de di diya kar kr ho na le lo ji bhai
+  ben anna akka gaya gayi tak din abhi karen sahi raha rahi lovely
   जी भाई दो दे दी कर हो ना ले लो गया गई
 `;

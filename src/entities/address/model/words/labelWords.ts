@@ -2,30 +2,33 @@
 export const LABELS = [
   [
     'name',
-    `name, naam, nam, nme, contact person, contact name, नाम, नाव, பெயர், పేరు, ಹೆಸರು, പേര്, નામ, ਨਾਮ, নাম`,
+    `name, naam, nam, nme, narne, naav, majhe nav, maze nav, en peru, naa peru, peyar, hesaru
+    contact person, contact name, नाम, नाव, பெயர், పేరు, ಹೆಸರು, പേര്, નામ, ਨਾਮ, নাম`,
   ],
-  ['surname', 'surname, last name, उपनाम, सरनेम'],
+  ['surname', 'surname, last name, middle name, उपनाम, सरनेम'],
   [
     'address',
-    `address, addres, adress, adres, addess, addr, addrs, adrs, add, pata, ptaa, contact address
+    `address, addres, adress, adres, addess, addr, addrs, addrss, adrs, adrress, addresss, edress, add, pata, ptaa, contact address
     house address, shop address, ghar ka pata, पता, पत्ता, एड्रेस, घर का पता
     முகவரி, చిరునామా, ವಿಳಾಸ, വിലാസം, સરનામું, ਪਤਾ, ঠিকানা`,
   ],
   [
     'pin',
     `pin, pincode, pincod, pinno, pinkod, picode, zip, zipcode, postcode, post code, postal code
+    pinecode, pinkode, pencode, pen code, pine code, p code, pcode, postal pin
     area code, area pin, area pincode, city pin, पिन, पिनकोड`,
   ],
   [
     'phone',
     `phone, ph, phn, phno, phon, fon, fone, mobile, mob, mobil, moblie, mobno, mbl, mb, mo, m no, cell
-    tel, telephone, landline, contact, cont, call, calling, whatsapp, whats app, watsapp, whatsap, wa, wp
+    mobail, mobaile, mobl, moble, moblile, phne, phome, contect, contct, cntct, sampark
+    tel, telephone, landline, fax, contact, cont, call, calling, whatsapp, whats app, watsapp, whatsap, wa, wp
     my number, my no, her number, his number, alternate number, alternate no, alt no, mera number, मेरा नंबर
     मोबाइल, मोबाईल, मोबा, मोब, मो, फोन, संपर्क, सम्पर्क, दूरभाष, व्हाट्सएप, व्हाट्सऐप`,
   ],
   [
     'city',
-    'city, town, village city, village town, place, shahar, shehar, sheher, शहर, सिटी',
+    'city, town, village city, village town, place, shahar, shehar, sheher, sahar, sehar, seher, शहर, सिटी',
   ],
   ['state', 'state, rajya, province, राज्य, स्टेट'],
   ['landmark', 'landmark, land mark, लैंडमार्क, पहचान'],
@@ -58,6 +61,7 @@ export const LABELS = [
     'other',
     `email, e mail, mail, gmail, instagram, insta, ig, facebook, order, product, products, item, items
     size, colour, color, qty, quantity, design, fabric, model, flavour, weight, price, amount, total
+    gpay, paytm, upi, account, account holder, timing, timings, website, dimensions
     payment, mode, date, note, notes, remark, remarks, message, instructions, country, gender, age
     ईमेल, सामान, साइज, रंग, मात्रा, भुगतान, पेमेंट, नोट, देश`,
   ],
@@ -73,4 +77,5 @@ export const LABEL_QUALIFIERS = `
   nearest nearby active valid no nos number numbers num nmbr code kod id line details with and or of is
   if any optional mera meri apna aapka pura poora ka hai
   पूरा मेरा आपका अपना ग्राहक का है नं न नंबर नम्बर कोड सहित वैकल्पिक दूसरा नजदीकी डिलीवरी
+  nambar namber numbar nomber kode cod client party amar maru hamara
 `;

@@ -4,6 +4,7 @@ export const TITLES = `
   mr mrs ms miss mx master dr prof adv er ca capt col maj lt major rev fr sr shri shree sri sh smt
   shrimati srimati sushri km kum thiru tmt selvi md mohd pt late
   श्री श्रीमती श्रीमान सुश्री कु सौ डॉ डा पं
+  brig gen cdr wg sqn ldr sgt hav nk sep subedar pandit sardar
 `;
 
 /** What follows one of these is a relative or a host, and goes to the address lines. */
@@ -26,7 +27,7 @@ export const SHOP_WORDS = `
 
 /** "Send it to my sister Asha Rao", "this is Asha Rao". */
 export const WORDS_BEFORE_NAME = `
-  to for am im is its myself self regards
+  am im is its myself self regards
   sister brother mother mom father dad wife husband son daughter friend cousin aunt uncle law
   behen behan dost beti beta mummy papa मैं बहन भाई बेटी बेटे दोस्त
   contact
@@ -40,4 +41,25 @@ export const WORDS_AFTER_PLACE = `
   sector sec phase block pocket ward gali lane street tower wing post po ps via tehsil teh taluk
   taluka tal district dist distt सेक्टर वार्ड गली पोस्ट तहसील जिला
   tk tq dt moh
+`;
+
+/** The last word of a firm's name when its trade comes first: "Book Depot", but not "Bus Depot". */
+export const PREMISES_WORDS = `
+  centre center house depot shop shoppe corner palace clinic world hub zone सेंटर हाउस डिपो
+`;
+
+/** Trades, beside the goods that people order. */
+export const TRADE_WORDS = `
+  cloth book shoe mobile computer xerox photo music fancy matching beauty dental eye coaching kirana
+  sweet cycle auto tyre seed bangle watch sports stationery service मोबाइल कपड़ा बुक
+`;
+
+/** What a customer calls the seller, just before giving a name. */
+export const FORMS_OF_ADDRESS = `
+  ji sir bro sis bhai didi di dii akka chechi chetta aapi tai aunty uncle जी सर भाई दीदी
+`;
+
+/** "Send it to Asha Rao" names the receiver, and "paid to Asha Rao" does not. */
+export const SENDING_WORDS = `
+  send sending ship shipped deliver delivered delivery dispatch courier post parcel gift address addressed go
 `;

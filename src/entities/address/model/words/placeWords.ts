@@ -12,3 +12,6 @@ export const DISTRICT_WORDS = `
 export const TOWN_PARTS = `
   east west north south w e city cantt cantonment rural urban शहर कैंट
 `;
+
+/** Institutes that are named after their town, as in "IIT Madras". */
+export const INSTITUTES = 'iit iiit nit iim aiims iiser nift bits';

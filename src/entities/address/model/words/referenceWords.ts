@@ -4,12 +4,13 @@ export const REFERENCE_WORDS = `
   tracking consignment docket otp sku coupon voucher account acct acc ifsc gst gstin aadhaar aadhar
   gpay googlepay paytm phonepe phonepay bhim item product design booking
   ऑर्डर आर्डर बिल रसीद ट्रांजैक्शन खाता
+  pnr waybill shipment lr roll reg regd registration licence license fssai
 `;
 
 /** Words that an amount or a size follows. */
 export const AMOUNT_WORDS = `
   rs inr rupees paid pay payment sent transferred amount amt total price cost mrp advance balance
-  charges size qty quantity
+  charges weight size qty quantity
   रु रुपये रुपए राशि कीमत भुगतान पेमेंट साइज
 `;
 

@@ -1,6 +1,6 @@
 /** Words of conversation that are part of no name and no address. */
 export const TALK_WORDS = `
-  hi hii hiii hiiii hello helo hlo hlw hellow hey heyy namaste namaskar namaskaram namaskara
+  hi hii hello helo hlo hlw hellow hey heyy namaste namaskar namaskaram namaskara
   vanakkam pranam assalamualaikum assalamu alaikum walaikum gm gud dear mam maam madam
   please pls plz plzz plss pl pleas kindly thanks thank thanku thankyou thanx thx thnx thnks tysm
   regards sorry ok okk okay okie oky yes yeah yep hmm sure noted oops btw fyi asap
@@ -22,13 +22,13 @@ export const TALK_WORDS = `
   interested liked loved waiting forgot remember think buy bought purchase shopping discount charges
   qty pcs amount rupees typing unboxing email instagram
   bhej bhejo bhejna bhejiye bhejiyega bhejdo bhejde bhejdena bheje bhejen bheja bhejni bhejenge bhijwa
-  karo karna kardo kardi kardiya karke kare karen karein kariye kijiye kijiyega kiya kro krna krdo
+  karo karna kardo kardi kardiya karke kare karein kariye kijiye kijiyega kiya kro krna krdo
   dena dijiye dijiyega dedo lena lijiye likh likho likhe likhna batao bata batana bataiye dekh dekho
   chahiye chaiye milega milegi aayega ayega jayega jaega hoga hogi hogaya pahunch hai hain hoon hun hu
-  tha thi raha rahi rahe mera meri mere mujhe hum hamara humara aap aapka aapko apka apna apne yeh ye
+  tha thi rahe mera meri mere mujhe hum hamara humara aap aapka aapko apka apna apne yeh ye
   yahi yaha yahan isko iska ispe isi uska unka kya kab kaise kitna kitne kahan kyu nahi nahin nhi haan
-  theek thik accha acha achha jaldi abhi aaj bhaiya bhaiyya bhaisahab shukriya dhanyawad dhanyavad
-  dhanyavaad kripya kripaya paise paisa rupaye pehle baad warna lekin sirf zaroor jarur galat sahi
+  theek thik accha acha achha jaldi aaj bhaiya bhaiyya bhaisahab shukriya dhanyawad dhanyavad
+  dhanyavaad kripya kripaya paise paisa rupaye pehle baad warna lekin sirf zaroor jarur galat
   नमस्ते नमस्कार प्रणाम हेलो हैलो हाय धन्यवाद शुक्रिया आभार थैंक्स कृपया प्लीज मैडम मैम भैया महोदय
   भेज भेजो भेजना भेजें भेजे भेजिए भेजिये भेजिएगा भेजा भिजवा करो करना करें करे करके कीजिए कीजिये किया देना दें
   दीजिए दीजिये दीजिएगा दिया दिए लिखें लिखो लिख भरें भरकर बताएं बताओ बता बताइए चाहिए मिलेगा आएगा जाएगा होगा
@@ -48,6 +48,7 @@ export const TALK_WORDS = `
   moklo mokalo aapjo che chhe anuppunga anupunga pannunga pampandi cheyandi kalisi ayakkamo pathiye
   दीजिएगा करिए करिये करवा देंगे दूंगा दूंगी होगी मिलेगी आएगी जाएगी पहुंचा पहुंच सकते सकता सकती लगेगा चाहिये
   आपके आपकी अपने उनका उसका इसका इसको क्यों कहां तुरंत जरूरी पसंद लिखना लिखिए शीघ्र कष्ट निवेदन भवदीय सादर
+  nomoshkar namaskaar salaam adaab nandri nanni dhonnobad namah namaha नमः
 `;
 
 /** Talk that is made of words which, one by one, could be a name or a place. */
@@ -63,4 +64,6 @@ export const SET_PHRASES = `
   ho gaya, ho gayi, ho gya, kar diya, kar di, kar do, kr diya, ghar pe, ghar par
   राम राम, राधे राधे, जय श्री राम, जय श्री कृष्ण, जय श्री कृष्णा, जय श्री श्याम, जय माता दी, जय जिनेंद्र, जय जिनेन्द्र
   जय हिंद, हर हर महादेव, सत श्री अकाल, शुभ प्रभात, हो गया, हो गई, कर दो, कर दी, घर पर
+  jai gurudev, jai jagannath, jay jagannath, jai mahakal, jai bholenath, jai hanuman, jay mataji, hari om ji
+  shree ganeshay, shri ganeshay, श्री गणेशाय, blue dart, xpress bees
 `;

@@ -27,6 +27,8 @@ const CHAT_MARKS = [
   // The clock and the date in a screenshot.
   /\b\d{1,2}(?:[:.]\d\d)? ?[ap]m\b(?! [a-z]+ (?:road|marg|nagar))|\b\d{1,2}:[0-5]\d\b/gi,
   /(?<![\d/.-])[0-3]?\d[/.][01]?\d[/.]20[2-4]\d\b/g,
+  // The tag that a shopping app puts beside a saved address's name.
+  /(?<=[a-z] )(?:HOME|WORK)\b|(?<=[([\t]| {2})(?:Home|Work|Office|HOME|WORK|OFFICE)(?=[)\]]| *$| +\d{10})/gm,
 ];
 
 const AFTER_ITEM_NUMBER = /^ ?[.):\]-]/;

@@ -11,6 +11,7 @@ import {
   take,
   wordAfter,
   wordBefore,
+  wordsWhile,
   type Message,
   type Run,
   type Word,
@@ -23,7 +24,14 @@ import {
   startsPhrase,
   textOf,
 } from '../phrases';
-import {isNumber, isOpener, isProper, isSmallTalk, isTalk} from '../wordKinds';
+import {
+  isAddressWord,
+  isNumber,
+  isOpener,
+  isProper,
+  isSmallTalk,
+  isTalk,
+} from '../wordKinds';
 
 /** From the first word that is plainly address to the last. */
 interface Body {
@@ -85,11 +93,28 @@ function withoutAttachedFillers(phrase: Run, run: Run): Word[] {
   return run.slice(start, end);
 }
 
+/** An ordinary word may begin a place: "send to Green Park", "deliver at first floor". */
+function withoutStartOfPlace(message: Message, talk: Word[]): Word[] {
+  const [link, last] = talk.slice(-2);
+  if (!link || !last || (link.kind !== 'joining' && link.key !== 'is')) {
+    return talk;
+  }
+  const next = wordsWhile(
+    message.words,
+    last.index + 1,
+    (word, count) =>
+      count < 2 && word.before === ' ' && isFree(word) && !isNumber(word),
+  );
+  const isOrdinary = last.kind === 'everyday' || last.kind === 'goods';
+  return isOrdinary && next.some(isAddressWord) ? talk.slice(0, -1) : talk;
+}
+
 /** Drops the stretches of talk in a phrase, and returns the pieces that remain. */
 function dropTalk(message: Message, phrase: Run): Run[] {
   const talk = runsOf(phrase.filter(isSmallTalk))
     .filter(run => run.some(isTalk) && !isPartOfPlace(message, run))
-    .flatMap(run => withoutAttachedFillers(phrase, run));
+    .map(run => withoutAttachedFillers(phrase, run))
+    .flatMap(run => withoutStartOfPlace(message, run));
   take(talk, 'dropped');
   return talk.length > 0 ? runsOf(phrase.filter(isFree)) : [];
 }
@@ -135,6 +160,8 @@ function isAddressPiece(message: Message, piece: Run, body: Body): boolean {
   const isParticular = piece.some(word => isProper(word) || isNumber(word));
   return (
     namesStreet(piece) ||
+    (piece.length > 1 && last.kind === 'area') ||
+    (touchesBody && piece.length > 1 && piece.some(isAddressWord)) ||
     isHouse ||
     isPlace ||
     (isParticular && isInside(body, piece))

@@ -5,7 +5,9 @@ import {
   REFERENCE_WORDS,
 } from '../../words/referenceWords';
 import {
+  endsLine,
   isFree,
+  startsLine,
   take,
   takeMatches,
   wordsWhile,
@@ -19,9 +21,16 @@ const EMAIL_OR_UPI_ID = /(?<![\w.+])[\w.+]{0,64}@[a-z][\w.-]*/gi;
 const PRICE =
   /₹ ?\d+(?:,\d{2,3}\b)*|\b\d{1,6}(?:,\d{2,3}){0,2} ?(?:\/-|₹|rupees|रुप[येए]+|rs\b(?!\.? ?(?:puram|road|nagar)))/gi;
 const NAMED_AFTERWARDS =
-  /\b\d+ (?:is (?:my|the) (?:order|otp|ref|trans|txn|utr|invoice)|se (?:payment|gpay))/gi;
+  /\b\d+ (?:is (?:my|the) (?:order|otp|ref|trans|txn|utr|invoice)|(?:se|pe|par) (?:payment|gpay|paise))/gi;
+const PAYEE =
+  /\b(?:(?:paid|payment|transferred)[a-z\d ]{0,20} to|a\/c[a-z .:-]{0,9}) ?\d{10,}/gi;
+/** "#482915", Speed Post's "EM123456789IN", and a courier's code on a line of its own. */
+const PARCEL_CODE =
+  /(?<=^|, )#\d{6,}|\b[A-Z]{2}\d{9}IN\b|^(?!PH|MO|MB|TEL|CELL|CALL|NO|WA)[A-Z]{2,5}\d{10,}$/gm;
 /** The marks inside a code such as "INV-24/0815" or an amount such as "1,450.00". */
 const INSIDE_CODE = /^[-/_.,]?$/;
+
+const ANNOUNCER = /^(?:id|no|num|number)$/;
 
 const REFERENCES = wordSet(REFERENCE_WORDS);
 const AMOUNTS = wordSet(AMOUNT_WORDS);
@@ -37,10 +46,17 @@ function isDigitGroup(word?: Word): boolean {
   return isNumber(word) && [4, 5].includes(word?.text.length ?? 0);
 }
 
+/** The code after "Order ID" may be alone on the next line. */
+function startsCode(word: Word, previous?: Word): boolean {
+  const isBelow =
+    ANNOUNCER.test(previous?.key ?? '') && startsLine(word) && endsLine(word);
+  return isFree(word) && (isBelow || !SEPARATOR.test(word.before));
+}
+
 function codeAt(words: Word[], start: number): Word[] {
   return wordsWhile(words, start, (word, count) => {
     if (count === 0) {
-      return isFree(word) && !SEPARATOR.test(word.before);
+      return startsCode(word, words[start - 1]);
     }
     if (word.before === ',' || word.before === '.') {
       return isNumber(word) && word.text.length <= 3;
@@ -84,6 +100,7 @@ export function dropReferences(message: Message): void {
       take(referenceFrom(words, word), 'dropped');
     }
   }
-  takeMatches(message, PRICE, 'dropped');
-  takeMatches(message, NAMED_AFTERWARDS, 'dropped');
+  for (const pattern of [PRICE, NAMED_AFTERWARDS, PAYEE, PARCEL_CODE]) {
+    takeMatches(message, pattern, 'dropped');
+  }
 }

@@ -1,4 +1,4 @@
-import {labelAt, type Label} from '../labelAt';
+import {labelAt, type FormLabel} from '../labelAt';
 import {
   isFree,
   lastOf,
@@ -9,8 +9,8 @@ import {
   type Word,
 } from '../message';
 
-function findLabels(message: Message): Label[] {
-  const labels: Label[] = [];
+function findLabels(message: Message): FormLabel[] {
+  const labels: FormLabel[] = [];
   let next = 0;
   for (const word of message.words) {
     const label =
@@ -24,7 +24,11 @@ function findLabels(message: Message): Label[] {
 }
 
 /** An answer runs to the end of its line, or is the next line if the label stands alone. */
-function answerTo({words}: Message, label: Label, nextLabel?: Label): Word[] {
+function answerTo(
+  {words}: Message,
+  label: FormLabel,
+  nextLabel?: FormLabel,
+): Word[] {
   return wordsWhile(words, lastOf(label.words).index + 1, (word, count) => {
     if (word === nextLabel?.words[0]) {
       return false;

@@ -19,11 +19,13 @@ import {
 } from '../nameCandidates';
 import {
   fullWordCount,
+  isRelationAt,
   isShop,
   USUAL_NAME_WORDS,
   type NameShape,
 } from '../nameShape';
 import {freePhrases, textOf} from '../phrases';
+import {isTalk} from '../wordKinds';
 
 type PlaceTest = (name: string) => boolean;
 
@@ -41,10 +43,9 @@ function findCandidates(message: Message, isPlace: PlaceTest): NameShape[] {
     phrase => !NOT_NAME_LABELS.includes(phrase[0].label),
   );
   const labelled = labelledNames(message, phrases);
-  const placed =
-    labelled.length > 0
-      ? []
-      : [...openingNames(message, phrases), ...closingNames(message, phrases)];
+  const placed = labelled.some(shape => shape.isClear)
+    ? []
+    : [...openingNames(message, phrases), ...closingNames(message, phrases)];
   const unlabelled = [...placed, ...namesInTalk(message)].filter(
     ({words}) => !isPlace(textOf(words)),
   );
@@ -55,33 +56,41 @@ function findCandidates(message: Message, isPlace: PlaceTest): NameShape[] {
   ];
 }
 
-/** A long name that runs straight out of talk, or into the town, may hold a word of theirs. */
-function mayHoldStrayWord(message: Message, words: Run): boolean {
-  const previous =
-    words[0].before === ' ' ? wordBefore(message, words) : undefined;
-  const next =
-    lastOf(words).after === ' ' ? wordAfter(message, words) : undefined;
-  const touchesPlace = [previous, next].some(
-    word => word?.role === 'place' || word?.role === 'pin',
+/** A name with no mark around it may hold a word of the talk or the address beside it. */
+function mayHoldStrayWord(
+  message: Message,
+  words: Run,
+  isPlace: PlaceTest,
+): boolean {
+  const neighbours = [
+    words[0].before === ' ' ? wordBefore(message, words) : undefined,
+    lastOf(words).after === ' ' ? wordAfter(message, words) : undefined,
+  ];
+  const [previous] = neighbours;
+  const touchesAddress = neighbours.some(
+    word =>
+      word?.role === 'place' ||
+      word?.role === 'pin' ||
+      (word?.role === null && !isRelationAt(message.words, word.index)),
   );
   const followsTalk =
-    previous?.role === 'dropped' &&
-    previous.kind === 'talk' &&
-    previous.key !== 'is';
-  return (
-    (touchesPlace || followsTalk) &&
-    fullWordCount(words) > USUAL_NAME_WORDS &&
-    !isShop(words)
-  );
+    previous?.role === 'dropped' && isTalk(previous) && previous.key !== 'is';
+  const isSuspect =
+    fullWordCount(words) > USUAL_NAME_WORDS ||
+    words.some(word => isPlace(word.text));
+  return (touchesAddress || followsTalk) && isSuspect && !isShop(words);
 }
 
-/** "Ravi (Bunty)" may go on in the brackets, and in "Ravi M: 98…" M may mean mobile. */
+/** "Ravi (Bunty)" and "Name: Rao, Asha" may go on. A last "M" may mean mobile, and "h" may mean hai. */
 function hasUnclearEnd(message: Message, words: Run): boolean {
   const last = lastOf(words);
   const next = endsLine(last) ? undefined : wordAfter(message, words);
+  const isHalfAnswer =
+    words.length === 1 && next?.label === 'name' && endsLine(next);
   return (
+    last.text === 'h' ||
     (last.key === 'm' && next?.role === 'phone') ||
-    (last.after.trim() === '(' && isFree(next))
+    (isFree(next) && (last.after.trim() === '(' || isHalfAnswer))
   );
 }
 
@@ -105,7 +114,9 @@ export function takeName(message: Message, isPlace: PlaceTest): CheckedField {
   const surname = message.words.filter(
     word => word.label === 'surname' && isFree(word),
   );
-  const name = `${nameText(best.words)} ${textOf(surname)}`.trim();
+  const name = [nameText(best.words), ...surname.map(word => word.text)].join(
+    ' ',
+  );
   const rivals = others.filter(other => !isSamePerson(name, other));
   const unsure = doubtful('name', 'unsure', [
     name,
@@ -125,7 +136,7 @@ export function takeName(message: Message, isPlace: PlaceTest): CheckedField {
   const isInDoubt =
     !best.isClear ||
     rivals.some(rival => rival.isClear) ||
-    mayHoldStrayWord(message, best.words) ||
+    mayHoldStrayWord(message, best.words, isPlace) ||
     hasUnclearEnd(message, best.words);
   return isInDoubt ? unsure : certain(name);
 }

@@ -4,6 +4,7 @@ import {
   isRun,
   lastOf,
   runsOf,
+  startsLine,
   take,
   type Message,
   type Run,
@@ -20,7 +21,7 @@ import {
   MOST_PHONE_GROUPS,
   type PhoneReading,
 } from '../phoneShapes';
-import {startsPhrase, textOf} from '../phrases';
+import {endsPhrase, startsPhrase, textOf} from '../phrases';
 import {isNumber} from '../wordKinds';
 import {receiversFirst} from './sender';
 
@@ -79,7 +80,10 @@ function pinBeforePhone(message: Message, groups: Run): Word[] {
 
 function readPhone(message: Message, groups: Run): PhoneReading | null {
   const [first] = groups;
-  const isAnnounced = first.label === 'phone' || hasPlus(groups);
+  const isAnnounced =
+    first.label === 'phone' ||
+    hasPlus(groups) ||
+    (startsLine(first) && isForeign(groups));
   // "Sector 7 981164027" must not be read as a mobile that starts with 7.
   const isInPairs =
     groups.length >= 5 &&
@@ -111,7 +115,7 @@ function readPhone(message: Message, groups: Run): PhoneReading | null {
 }
 
 /** In "Sector 91 9876543210" and "Flat 701-702-703" the first number is the address's. */
-function isHouseNumber({words}: Message, groups: Run): boolean {
+function startsWithHouseNumber({words}: Message, groups: Run): boolean {
   const [first] = groups;
   const previous = words[first.index - 1];
   const owner = previous?.key === 'no' ? words[first.index - 2] : previous;
@@ -124,9 +128,21 @@ function isHouseNumber({words}: Message, groups: Run): boolean {
   );
 }
 
-function phonesInRun(message: Message, run: Run): PhoneReading[] {
+/** In "98765 4321 2 MG Road" the last number is the address's, and must not complete the phone. */
+function endsWithHouseNumber(message: Message, groups: Run): boolean {
+  const last = lastOf(groups);
+  const followsLongGroup = (groups.at(-2)?.text.length ?? 0) >= 4;
+  return (
+    followsLongGroup && last.text.length <= 2 && !endsPhrase(message, last)
+  );
+}
+
+function phonesInRun(message: Message, written: Run): PhoneReading[] {
   const phones: PhoneReading[] = [];
-  let position = isHouseNumber(message, run) ? 1 : 0;
+  const run = endsWithHouseNumber(message, written)
+    ? written.slice(0, -1)
+    : written;
+  let position = startsWithHouseNumber(message, written) ? 1 : 0;
   while (position < run.length) {
     const groups = run.slice(position, position + MOST_PHONE_GROUPS);
     const pin = isRun(groups) ? pinBeforePhone(message, groups) : [];

@@ -1,6 +1,7 @@
 import {WELL_FORMED_PIN} from '../../checkPin';
 import {CITIES} from '../../cities';
 import type {PinDirectory} from '../../pinDirectory';
+import {STATES} from '../../states';
 import {
   isFree,
   lastOf,
@@ -85,13 +86,21 @@ function pinsInRun(message: Message, run: Run, pins: PinDirectory): Word[][] {
   return found;
 }
 
+/** Whether nothing but the state follows a number in its phrase. */
+function closesPhrase(message: Message, last: Word): boolean {
+  return (
+    endsPhrase(message, last) ||
+    STATES.matchAt(message.words, last.index + 1) !== undefined
+  );
+}
+
 /** The old short form, as in "Mumbai-58". */
 function isPostalZone(message: Message, run: Run): boolean {
   const city = wordBefore(message, run);
   return (
     POSTAL_ZONE.test(digitsOf(run)) &&
     !SEPARATOR.test(run[0].before) &&
-    endsPhrase(message, lastOf(run)) &&
+    closesPhrase(message, lastOf(run)) &&
     CITIES.find(city?.key ?? '') !== undefined
   );
 }
@@ -102,7 +111,7 @@ function isMistypedPin(message: Message, run: Run): boolean {
     (run.length === 1 ||
       (run.length === 2 && run[0].text.length === 3 && run[0].after === ' ')) &&
     !run[0].before.includes('/') &&
-    endsPhrase(message, lastOf(run)) &&
+    closesPhrase(message, lastOf(run)) &&
     !followsHouseWord(message, run[0])
   );
 }
