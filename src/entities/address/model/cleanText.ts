@@ -7,6 +7,9 @@ export interface CleanText {
 }
 
 const INDIAN_SCRIPT = /[\u0900-\u0d7f]/;
+const HINDI_LETTER = /[\u0900-\u0963]/;
+/** Hindi ends a short form with a small circle, and most people type a zero for it: "मो०". */
+const SHORT_FORM_MARK = /[०॰]/;
 const JOINER = /\u200c|\u200d/;
 const VIRAMA = /\u094d|\u09cd|\u0a4d|\u0acd|\u0b4d|\u0bcd|\u0c4d|\u0ccd|\u0d4d/;
 const INVISIBLE = /[\p{Cf}\p{Cc}\p{Cs}]|\ufe0e|\ufe0f/u;
@@ -35,6 +38,9 @@ function isPlain(character: string): boolean {
 }
 
 function cleanCharacter(character: string, before = '', after = ''): string {
+  if (SHORT_FORM_MARK.test(character) && HINDI_LETTER.test(before)) {
+    return '.';
+  }
   if (INDIAN_SCRIPT.test(character)) {
     return toAsciiDigits(character);
   }

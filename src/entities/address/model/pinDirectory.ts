@@ -30,11 +30,10 @@ export function ifInState(
     : record;
 }
 
-/** A test of whether a name is that of a place around a PIN. */
-export function placeTestFor(
-  pins: PinDirectory,
-  record?: PinRef,
-): (name: string) => boolean {
+/** Whether a name is that of a place around a PIN. */
+export type PlaceTest = (name: string) => boolean;
+
+export function placeTestFor(pins: PinDirectory, record?: PinRef): PlaceTest {
   return name =>
     record !== undefined && pins.hasLocality?.(name, record.pin) === true;
 }

@@ -12,7 +12,13 @@ import {
   type Word,
 } from './message';
 import {endsPhrase, startsPhrase} from './phrases';
-import {isAddressWord, isNumber, isOpener, isProper} from './wordKinds';
+import {
+  isAddressWord,
+  isNumber,
+  isOpener,
+  isProper,
+  isSmallTalk,
+} from './wordKinds';
 
 export interface FormLabel {
   kind: LabelKind;
@@ -68,29 +74,30 @@ function readLabel(message: Message, first: Word): FormLabel | null {
   return kind && isRun(words) ? {kind, words} : null;
 }
 
-/** A form's own addition, as in "Mobile (10 digits):" and "Mobile 2:". */
+function fitsBareHint(word: Word): boolean {
+  const isOrdinary = isSmallTalk(word) && word.kind !== 'filler';
+  return word.before === ' ' && (isOrdinary || LABEL_NUMBER.test(word.text));
+}
+
+/** A form's own addition: "Mobile 2:", "Mobile (10 digits):", "Name in capital letters:". */
 function hintAfter({words}: Message, last: Word): Word[] {
-  const next = words[last.index + 1];
-  if (
-    next?.before === ' ' &&
-    LABEL_NUMBER.test(next.text) &&
-    COLON.test(next.after)
-  ) {
-    return [next];
-  }
-  if (!last.after.includes('(') || COLON.test(last.after)) {
+  if (COLON.test(last.after)) {
     return [];
   }
+  const isBracketed = last.after.includes('(');
   const hint = wordsWhile(
     words,
     last.index + 1,
     (word, count) =>
       count < MOST_HINT_WORDS &&
-      !startsLine(word) &&
-      !word.before.includes(')'),
+      (isBracketed
+        ? !startsLine(word) && !word.before.includes(')')
+        : fitsBareHint(word)),
   );
   const end = hint.at(-1)?.after ?? '';
-  return end.includes(')') && (COLON.test(end) || DASH_OR_ARROW.test(end))
+  const mayEndInDash = isBracketed || hint.length > 1;
+  return COLON.test(end) ||
+    (mayEndInDash && DASH_OR_ARROW.test(end) && end !== '-')
     ? hint
     : [];
 }

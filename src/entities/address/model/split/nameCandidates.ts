@@ -82,8 +82,16 @@ function isSelfIntroduced(message: Message, words: Run): boolean {
 }
 
 /** After "Name:", even "A2Z Mobile Point" and a surname like Nagar are names. */
-function labelledShapeOf(phrase: Run): NameShape | null {
+function labelledShapeOf(message: Message, phrase: Run): NameShape | null {
   const shape = nameShapeOf(phrase);
+  const next = wordAfter(message, phrase);
+  const hasRelation = phrase.some((_, position) =>
+    isRelationAt(phrase, position),
+  );
+  // The address has a label of its own, so this number is no house number.
+  if (next?.label === 'address' && phrase.some(isNumber) && !hasRelation) {
+    return {words: phrase, isClear: isShop(phrase) || isProper(lastOf(phrase))};
+  }
   const isShort =
     fullWordCount(phrase) <= USUAL_NAME_WORDS + (namesStreet(phrase) ? 0 : 1);
   const isPerson =
@@ -113,7 +121,7 @@ export function labelledNames(message: Message, phrases: Run[]): NameShape[] {
         wordBefore(message, phrase)?.role === 'label',
     )
     .flatMap(phrase => {
-      const shape = labelledShapeOf(phrase);
+      const shape = labelledShapeOf(message, phrase);
       return shape ? clearIf(!hasOwner(message, phrase), shape) : [];
     });
 }

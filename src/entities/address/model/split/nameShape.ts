@@ -1,4 +1,5 @@
 import {createLexicon, termsOf, wordSet} from '../lexicon';
+import {HOUSE_NAME_WORDS} from '../words/addressWords';
 import {
   FORMS_OF_ADDRESS,
   PREMISES_WORDS,
@@ -7,8 +8,8 @@ import {
   TRADE_WORDS,
   WORDS_AFTER_PLACE,
 } from '../words/nameWords';
-import {isRun, lastOf, type Run, type Word} from './message';
-import {hasPlaceEnding, isTitle, textOf} from './phrases';
+import {endsLine, isRun, lastOf, type Run, type Word} from './message';
+import {hasPlaceEnding, isTitle, looksLikeAddress, textOf} from './phrases';
 import {isAddressWord, isNumber, isOpener, isProper} from './wordKinds';
 
 /** The words at the start of a phrase that could be a name. */
@@ -19,6 +20,7 @@ export interface NameShape {
 }
 
 const RELATION = createLexicon([[true, termsOf(RELATIONS)]]);
+const ENDS_HOUSE_NAME = wordSet(HOUSE_NAME_WORDS);
 const SHOPS = wordSet(SHOP_WORDS);
 const PREMISES = wordSet(PREMISES_WORDS);
 const TRADES = wordSet(TRADE_WORDS);
@@ -27,7 +29,7 @@ const FOLLOWS_PLACE = wordSet(WORDS_AFTER_PLACE);
 const INITIALS = /^(?:[a-z]|[A-Z]{1,2})$/;
 const RELATION_WITHOUT_SLASH = /^[sdwc]o$/;
 /** "Pala P.O" is a post office, though "Thomas P.O" is a man. */
-const POST_OFFICE = /\bp\W{0,2}o$/i;
+const POST_OFFICE = /\bp\W{0,2}o\b/i;
 const ORDINAL = /^(?:st|nd|rd|th)$/;
 const MOST_NAME_WORDS = 4;
 const MOST_SHOP_WORDS = 7;
@@ -70,8 +72,10 @@ export function fullWordCount(words: Word[]): number {
   return words.filter(isFullWord).length;
 }
 
-function fitsPerson(word: Word): boolean {
-  const isPlain = isProper(word) && !hasPlaceEnding(word);
+function fitsPerson(word: Word, _: number, words: Word[]): boolean {
+  const isPlain = isProper(word)
+    ? !hasPlaceEnding(word)
+    : ENDS_HOUSE_NAME.has(word.key) && word === words.find(isFullWord);
   return isPlain || word.kind === 'filler' || !isFullWord(word);
 }
 
@@ -109,6 +113,16 @@ function startsAddress(word: Word, position: number, phrase: Word[]): boolean {
   );
 }
 
+/** The number belongs to the words before it in "Gokul 2", "Gokul-2" and "Mango Thokku 500g". */
+function ownsNumber(name: Run, rest: Word[]): boolean {
+  if (!isRun(rest) || !isNumber(rest[0])) {
+    return false;
+  }
+  const leadsToStreet = looksLikeAddress(rest) && textOf(rest).includes(' ');
+  const mayBeHouse = name.length > 1 && !endsLine(lastOf(rest));
+  return !rest[0].before.includes(' ') || !(leadsToStreet || mayBeHouse);
+}
+
 /** With no comma after it, a name is clear only if what follows cannot belong to it. */
 function endsPlainly(name: Run, rest: Word[]): boolean {
   const [next, afterNext] = rest;
@@ -128,12 +142,8 @@ function endsPlainly(name: Run, rest: Word[]): boolean {
       (mayBeInitial && afterNext?.key === 'no')
     );
   }
-  const isBuildingsNumber =
-    isNumber(next) &&
-    (!next.before.includes(' ') ||
-      rest.slice(1).every(word => word.before === ''));
   return (
-    !isBuildingsNumber &&
+    !ownsNumber(name, rest) &&
     (isShop(name) || fullWordCount(name) < MOST_NAME_WORDS)
   );
 }

@@ -47,8 +47,11 @@ export function areParted(previous: Word, word: Word): boolean {
   if (gap === ' ' || gap === '') {
     return false;
   }
-  if (SEPARATOR.test(gap) || (BRACKET.test(gap) && !isTitle(previous))) {
+  if (SEPARATOR.test(gap)) {
     return true;
+  }
+  if (BRACKET.test(gap)) {
+    return !isTitle(previous) && !(isTitle(word) && BRACKET.test(word.after));
   }
   if (isOpener(previous) || isTitle(previous) || previous.key === 'o') {
     return false;
@@ -82,6 +85,16 @@ export function textOf(words: Word[]): string {
     .join('')
     .replace(FORMATTING, ' ')
     .replace(/\s+/g, ' ');
+}
+
+/** The same, with the other half of a bracket that the words begin or end inside. */
+export function printedTextOf(words: Word[]): string {
+  const text = textOf(words);
+  const unclosed = text.split('(').length - text.split(')').length;
+  if (unclosed === 0) {
+    return text;
+  }
+  return unclosed > 0 ? `${text})` : `(${text}`;
 }
 
 /** "Indiranagar" and "Marathahalli" are places by their endings. */

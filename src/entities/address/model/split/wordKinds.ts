@@ -1,6 +1,7 @@
 import {wordSet} from '../lexicon';
 import {
   AREA_WORDS,
+  HOUSE_NAME_WORDS,
   LANDMARK_WORDS,
   NUMBERED_WORDS,
   POSTAL_WORDS,
@@ -20,7 +21,7 @@ const LISTS = [
   ['talk', TALK_WORDS],
   ['filler', FILLER_WORDS],
   ['joining', JOINING_WORDS],
-  ['area', AREA_WORDS],
+  ['area', AREA_WORDS + HOUSE_NAME_WORDS],
   ['numbered', NUMBERED_WORDS],
   ['landmark', LANDMARK_WORDS],
   ['postal', POSTAL_WORDS],

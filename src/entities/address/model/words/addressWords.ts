@@ -6,6 +6,7 @@ export const NUMBERED_WORDS = `
   mig hig lig ews sco scf tc makan makaan kothi
   मकान फ्लैट प्लॉट प्लाट दुकान कमरा क्वार्टर नं नंबर नम्बर न संख्या क्रमांक सेक्टर फेज ब्लॉक वार्ड गली
   खसरा कोठी हाउस
+  ਮਕਾਨ ਗਲੀ எண்
 `;
 
 /** Words that a landmark follows. */
@@ -21,6 +22,8 @@ export const POSTAL_WORDS = `
   taluk taluka taluq tal tq tk district dist distt disst dt jila jilla zila zilla mohalla moh
   ग्राम गांव गाव मुकाम मु पोस्ट पो डाकघर डाकखाना थाना वाया तहसील तह तालुका ता प्रखंड जिला जिल्हा जि जनपद
   मोहल्ला
+  கிராமம் அஞ்சல் மாவட்டம் గ్రామం మండలం జిల్లా ಗ್ರಾಮ ತಾಲ್ಲೂಕು ಜಿಲ್ಲೆ ജില്ല গ্রাম পোস্ট থানা জেলা
+  ગામ તાલુકો જિલ્લો ਪਿੰਡ ਡਾਕਖਾਨਾ ਤਹਿਸੀਲ ਜ਼ਿਲ੍ਹਾ ଗ୍ରାମ ପୋଷ୍ଟ ଜିଲ୍ଲା
 `;
 
 /** Words that end the name of a road, a building, an area or a landmark. */
@@ -29,11 +32,11 @@ export const AREA_WORDS = `
   chauraha chouraha tiraha square junction jn naka phata mod crossing flyover bridge gate line lines
   nagar ngr colony society soc socy chs chsl layout enclave vihar puram extension extn ext stage town
   township city area estate park garden gardens bagh baug ganj gunj bazar bazaar market mandi peth pura
-  para pada wadi basti tola khand kunj camp cantt cantonment compound campus industrial midc gidc
+  para pada wadi basti tola khand camp cantt cantonment compound campus industrial midc gidc
   apartment apartments apt apts appt appts appartment appartments flats building bldg complex plaza
   towers heights residency residence residences homes home villas mansion manor palace court arcade
   chambers centre center mall chawl quarters hostel pg lodge cottage niwas nivas nilaya nilayam bhavan
-  bhawan bhavanam sadan sadanam kutir illam veedu manzil dham krupa kripa
+  bhawan bhavanam sadan sadanam kutir illam veedu manzil dham
   greens meadows woods hills hill valley view vista paradise acres county terrace regency elite
   pride springs orchid orchard lake beach farm farms tech techpark infotech
   temple mandir masjid mosque church gurudwara gurdwara dargah kovil koil ashram school college
@@ -41,7 +44,7 @@ export const AREA_WORDS = `
   station stn stand stop depot metro railway bus airport pump tank tanki ground maidan stadium club
   police panchayat factory mill east west north south upper lower basement paas samne saamne peeche piche
   रोड मार्ग पथ सड़क चौक चौराहा चौराहे तिराहा मोड़ गेट नगर कॉलोनी कालोनी सोसाइटी सोसायटी विहार पुरम एन्क्लेव
-  बाग गंज बाजार मार्केट मंडी पेठ पुरा बस्ती टोला खंड कुंज पार्क टाउन लाइंस लाइन अपार्टमेंट बिल्डिंग टावर
+  बाग गंज बाजार मार्केट मंडी पेठ पुरा बस्ती टोला खंड पार्क टाउन लाइंस लाइन अपार्टमेंट बिल्डिंग टावर
   भवन निवास सदन मंजिल मंदिर मस्जिद गुरुद्वारा स्कूल विद्यालय कॉलेज अस्पताल हॉस्पिटल बैंक होटल स्टेशन स्टैंड
   बस टंकी पंप पास सामने पीछे बगल ढाणी
   prestige brigade sobha godrej dlf hiranandani grand imperial majestic platinum
@@ -50,6 +53,10 @@ export const AREA_WORDS = `
   boulevard drive corner ridge field fields grove island port fort canal feet ft
   lodha salarpuria supertech omaxe unitech kalpataru casagrand mahagun rustomjee provident
   op operative
+  casa bairo vaddo waddo wado veng leikai kucha katra pol falia faliya agraharam theru ncr
+  தெரு சாலை ரோடு நகர் காலனி இல்லம் கோவில் அருகில் వీధి రోడ్ రోడ్డు నగర్ కాలనీ నిలయం దగ్గర
+  ರಸ್ತೆ ಬೀದಿ ನಗರ ಬಡಾವಣೆ ನಿಲಯ ಹತ್ತಿರ വീട് ഹൗസ് ഭവൻ നിവാസ് റോഡ് നഗർ സമീപം
+  রোড সরণি লেন পাড়া নগর কলোনি বাজার સોસાયટી રોડ શેરી નગર પાર્ક પાસે ਰੋਡ ਨਗਰ ਕਲੋਨੀ ରୋଡ ନଗର ସାହି
 `;
 
 /** Endings that make a word a place, and that people's names do not have. */
@@ -57,4 +64,10 @@ export const PLACE_ENDINGS = `
   nagar nagara puram pur pura abad ganj gunj halli pally palayam palya pakkam bakkam pettai peta pet
   wadi vadi gaon guda bagh baug garh peth colony vihar bhavan bhawan nilayam sadan kulam sandra
   नगर पुरम पुर पुरा ाबाद गंज वाडी गांव बाग गढ
+  purayil purackal parambil veettil veetil நகர் புரம் నగర్ ನಗರ പുരം নগর પુર નગર
+`;
+
+/** Words that end the name of a house, as in "Sai Kripa", but may begin that of a person. */
+export const HOUSE_NAME_WORDS = `
+  kripa krupa kunj niketan कृपा कुंज निकेतन
 `;

@@ -41,9 +41,10 @@ export const EVERYDAY_WORDS = `
   manager principal director officer secretary incharge department dept admin staff
   do co set royal golden silver referred recommended suggested
   advocate consultant physician surgeon designer architect engineer accountant chartered executive
-  founder ceo chairman partner sales marketing interior mbbs bds bams llb mba phd com retd
+  founder ceo chairman partner sales marketing interior mbbs bds bams llb mba phd com
   volte lte jio airtel delhivery dtdc ekart bluedart xpress xpressbees shiprocket shadowfax ecom surface
   registered undelivered
+  receiver recipient returns
 `;
 
 /** What people order. With a number, these are an order and not a house. */

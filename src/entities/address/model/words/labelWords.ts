@@ -16,15 +16,16 @@ export const LABELS = [
     'pin',
     `pin, pincode, pincod, pinno, pinkod, picode, zip, zipcode, postcode, post code, postal code
     pinecode, pinkode, pencode, pen code, pine code, p code, pcode, postal pin
-    area code, area pin, area pincode, city pin, पिन, पिनकोड`,
+    area code, area pin, area pincode, city pin, पिन, पिनकोड, பின், పిన్, ಪಿನ್, പിൻ, પિન, ਪਿੰਨ, পিন`,
   ],
   [
     'phone',
     `phone, ph, phn, phno, phon, fon, fone, mobile, mob, mobil, moblie, mobno, mbl, mb, mo, m no, cell
     mobail, mobaile, mobl, moble, moblile, phne, phome, contect, contct, cntct, sampark
-    tel, telephone, landline, fax, contact, cont, call, calling, whatsapp, whats app, watsapp, whatsap, wa, wp
+    tel, telephone, landline, fax, contact, cont, call, calling, whatsapp, whats app, watsapp, whatsap, wa, wa me, wp
     my number, my no, her number, his number, alternate number, alternate no, alt no, mera number, मेरा नंबर
-    मोबाइल, मोबाईल, मोबा, मोब, मो, फोन, संपर्क, सम्पर्क, दूरभाष, व्हाट्सएप, व्हाट्सऐप`,
+    मोबाइल, मोबाईल, मोबा, मोब, मो, फोन, संपर्क, सम्पर्क, दूरभाष, व्हाट्सएप, व्हाट्सऐप
+    போன், செல், கைபேசி, ఫోన్, సెల్, ಫೋನ್, ಮೊಬೈಲ್, ഫോൺ, ફોન, મો, મોબાઇલ, ਫੋਨ, ਮੋਬਾਈਲ, ফোন, মোবাইল, ଫୋନ`,
   ],
   [
     'city',

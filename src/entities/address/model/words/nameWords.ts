@@ -4,13 +4,13 @@ export const TITLES = `
   mr mrs ms miss mx master dr prof adv er ca capt col maj lt major rev fr sr shri shree sri sh smt
   shrimati srimati sushri km kum thiru tmt selvi md mohd pt late
   श्री श्रीमती श्रीमान सुश्री कु सौ डॉ डा पं
-  brig gen cdr wg sqn ldr sgt hav nk sep subedar pandit sardar
+  brig gen cdr wg sqn ldr sgt hav nk sep subedar pandit sardar retd
 `;
 
 /** What follows one of these is a relative or a host, and goes to the address lines. */
 export const RELATIONS = `
-  s o, d o, w o, c o, h o, son of, daughter of, wife of, care of, father, fathers, husband, husbands
-  attn, prop, proprietor, pita, pati
+  s o, d o, w o, c o, h o, r o, son of, daughter of, wife of, care of, father, fathers, husband, husbands
+  attn, kind attn, prop, proprietor, pita, pati
   पुत्र, पुत्री, सुपुत्र, सुपुत्री, पत्नी, पिता, पति, आत्मज, द्वारा, मार्फत, केयर ऑफ
 `;
 

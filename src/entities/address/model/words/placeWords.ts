@@ -6,6 +6,7 @@ export const CITY_WORDS = 'city town shahar shehar शहर';
 
 export const DISTRICT_WORDS = `
   district dist distt disst dt jila jilla zila zilla जिला जिल्हा जि जनपद
+  மாவட்டம் జిల్లా ಜಿಲ್ಲೆ ജില്ല জেলা જિલ્લો ਜ਼ਿਲ੍ਹਾ ଜିଲ୍ଲା
 `;
 
 /** Words that stay with the town before them: "Thane West", "Ambala Cantt". */

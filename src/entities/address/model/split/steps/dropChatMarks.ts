@@ -25,8 +25,12 @@ const CHAT_MARKS = [
   // <Media omitted>
   /<[a-z ]{1,30}(?:omitted|edited)>|<attached:[^>\n]{1,80}>/gi,
   // The clock and the date in a screenshot.
-  /\b\d{1,2}(?:[:.]\d\d)? ?[ap]m\b(?! [a-z]+ (?:road|marg|nagar))|\b\d{1,2}:[0-5]\d\b/gi,
+  /\b\d{1,2}[:.]\d\d ?[ap]m\b|\b\d{1,2}:[0-5]\d\b/gi,
   /(?<![\d/.-])[0-3]?\d[/.][01]?\d[/.]20[2-4]\d\b/g,
+  // An hour, but not the house in "12 PM Road".
+  /\b\d{1,2}[ap]m\b|(?<=[a-z] )\d{1,2} [ap]m\b(?! (?:road|marg|nagar))/gi,
+  // A list that is lettered: a) b) c)
+  /^\(?[a-h]\) /gm,
   // The tag that a shopping app puts beside a saved address's name.
   /(?<=[a-z] )(?:HOME|WORK)\b|(?<=[([\t]| {2})(?:Home|Work|Office|HOME|WORK|OFFICE)(?=[)\]]| *$| +\d{10})/gm,
 ];

@@ -1,8 +1,6 @@
 import {CITIES} from '../../cities';
-import {createLexicon, termsOf} from '../../lexicon';
 import {STATES} from '../../states';
 import type {LabelKind} from '../../words/labelWords';
-import {SET_PHRASES} from '../../words/talkWords';
 import {
   endsLine,
   isFree,
@@ -11,27 +9,12 @@ import {
   take,
   wordAfter,
   wordBefore,
-  wordsWhile,
   type Message,
   type Run,
-  type Word,
 } from '../message';
-import {
-  endsPhrase,
-  freePhrases,
-  looksLikeAddress,
-  namesStreet,
-  startsPhrase,
-  textOf,
-} from '../phrases';
-import {
-  isAddressWord,
-  isNumber,
-  isOpener,
-  isProper,
-  isSmallTalk,
-  isTalk,
-} from '../wordKinds';
+import {freePhrases, looksLikeAddress, namesStreet, textOf} from '../phrases';
+import {talkIn} from '../talkIn';
+import {isAddressWord, isNumber, isProper, isSmallTalk} from '../wordKinds';
 
 /** From the first word that is plainly address to the last. */
 interface Body {
@@ -47,74 +30,10 @@ const ANSWER_LABELS: LabelKind[] = [
   'landmark',
 ];
 const NUMBER_WORD = /^(?:no|num|number|नंबर)$/;
-const GREETINGS = createLexicon([[true, termsOf(SET_PHRASES)]]);
-
-/** "Jai Shri Krishna" is a greeting, but "Jai Shri Krishna Society" is a place. */
-function markSetPhrases(message: Message, phrase: Run): void {
-  phrase.forEach((_, position) => {
-    const length = GREETINGS.matchAt(phrase, position)?.length ?? 0;
-    const last = phrase[position + length - 1];
-    if (
-      length > 0 &&
-      last &&
-      (endsPhrase(message, last) || phrase[position + length]?.kind !== 'area')
-    ) {
-      phrase
-        .slice(position, position + length)
-        .forEach(word => (word.kind = 'talk'));
-    }
-  });
-}
-
-/** One word of talk may belong to a place: "Namaste Chowk", "near Hello Point". */
-function isPartOfPlace(message: Message, run: Run): boolean {
-  const [word] = run;
-  const previous = startsPhrase(message, word)
-    ? undefined
-    : wordBefore(message, run);
-  const next = endsPhrase(message, word) ? undefined : wordAfter(message, run);
-  return (
-    run.length === 1 &&
-    (next?.kind === 'area' || (isOpener(previous) && next !== undefined))
-  );
-}
-
-/** A filler beside a name or a number is part of it: "Ravi K please", "it is A 12". */
-function withoutAttachedFillers(phrase: Run, run: Run): Word[] {
-  const isSolid = run.map(word => word.kind !== 'filler');
-  const start = run[0] === phrase[0] ? 0 : isSolid.indexOf(true);
-  const isInitial = run.map(
-    word => word.kind === 'filler' && word.key.length === 1,
-  );
-  const end =
-    lastOf(run) === lastOf(phrase)
-      ? run.length
-      : isInitial.lastIndexOf(false) + 1;
-  return run.slice(start, end);
-}
-
-/** An ordinary word may begin a place: "send to Green Park", "deliver at first floor". */
-function withoutStartOfPlace(message: Message, talk: Word[]): Word[] {
-  const [link, last] = talk.slice(-2);
-  if (!link || !last || (link.kind !== 'joining' && link.key !== 'is')) {
-    return talk;
-  }
-  const next = wordsWhile(
-    message.words,
-    last.index + 1,
-    (word, count) =>
-      count < 2 && word.before === ' ' && isFree(word) && !isNumber(word),
-  );
-  const isOrdinary = last.kind === 'everyday' || last.kind === 'goods';
-  return isOrdinary && next.some(isAddressWord) ? talk.slice(0, -1) : talk;
-}
 
 /** Drops the stretches of talk in a phrase, and returns the pieces that remain. */
 function dropTalk(message: Message, phrase: Run): Run[] {
-  const talk = runsOf(phrase.filter(isSmallTalk))
-    .filter(run => run.some(isTalk) && !isPartOfPlace(message, run))
-    .map(run => withoutAttachedFillers(phrase, run))
-    .flatMap(run => withoutStartOfPlace(message, run));
+  const talk = talkIn(message, phrase);
   take(talk, 'dropped');
   return talk.length > 0 ? runsOf(phrase.filter(isFree)) : [];
 }
@@ -138,6 +57,30 @@ function isInside({first, last}: Body, [word]: Run): boolean {
   return word.index >= first && word.index <= last;
 }
 
+function leadsInto({first}: Body, words: Run): boolean {
+  return lastOf(words).index + 1 === first;
+}
+
+/** Numbers and plain words such as "first floor" are address by what stands around them. */
+function isHouseOrArea(message: Message, piece: Run, body: Body): boolean {
+  const last = lastOf(piece);
+  if (piece.length === 1) {
+    return isNumber(last) && leadsInto(body, piece);
+  }
+  const leadsOn =
+    leadsInto(body, piece) ||
+    (!endsLine(last) && isFree(wordAfter(message, piece)));
+  const isPointedAt = [
+    wordBefore(message, piece),
+    wordAfter(message, piece),
+  ].some(word => word?.kind === 'joining');
+  return (
+    last.kind === 'area' ||
+    (leadsOn && piece.some(word => isNumber(word) || isAddressWord(word))) ||
+    (isPointedAt && looksLikeAddress(piece) && last.index < body.last)
+  );
+}
+
 /** Whether what talk left of a phrase is address: "send to 45, MG Road" leaves "45". */
 function isAddressPiece(message: Message, piece: Run, body: Body): boolean {
   const {label} = piece[0];
@@ -148,21 +91,14 @@ function isAddressPiece(message: Message, piece: Run, body: Body): boolean {
   ) {
     return true;
   }
-  const last = lastOf(piece);
   const text = textOf(piece);
-  const leadsOn = !endsLine(last) && isFree(wordAfter(message, piece));
-  const touchesBody = last.index + 1 === body.first;
-  const isHouse =
-    piece.some(isNumber) && (touchesBody || (leadsOn && piece.length > 1));
   const isPlace =
     piece.some(isProper) &&
     (CITIES.find(text) ?? STATES.find(text)) !== undefined;
   const isParticular = piece.some(word => isProper(word) || isNumber(word));
   return (
     namesStreet(piece) ||
-    (piece.length > 1 && last.kind === 'area') ||
-    (touchesBody && piece.length > 1 && piece.some(isAddressWord)) ||
-    isHouse ||
+    isHouseOrArea(message, piece, body) ||
     isPlace ||
     (isParticular && isInside(body, piece))
   );
@@ -182,15 +118,19 @@ function isIdle(phrase: Run, body: Body): boolean {
     return isEmpty;
   }
   const isAnswer = label !== null && ANSWER_LABELS.includes(label);
-  const isOrder = hasGoods && phrase.some(isNumber);
+  // "502 Blue Bells" just above the street is a house.
+  const isOrder =
+    hasGoods &&
+    phrase.some(isNumber) &&
+    !(leadsInto(body, phrase) && phrase.some(isProper));
   return !isAnswer && !isInside(body, phrase) && (isOrder || isEmpty);
 }
 
 /** Drops greetings and talk. Words that may be address are kept. */
 export function dropChatter(message: Message): void {
-  const phrases = freePhrases(message);
-  phrases.forEach(phrase => markSetPhrases(message, phrase));
-  const remains = phrases.flatMap(phrase => dropTalk(message, phrase));
+  const remains = freePhrases(message).flatMap(phrase =>
+    dropTalk(message, phrase),
+  );
   const body = bodyOf(message, remains);
   take(
     remains.filter(piece => !isAddressPiece(message, piece, body)).flat(),

@@ -83,6 +83,10 @@ function referenceFrom(words: Word[], head: Word): Word[] {
     .reduce((sum, word) => sum + word.text.length, 0);
   const isAnnounced =
     links.some(word => word.kind === 'numbered') || head.after.includes('#');
+  // "RS No 45" is a revenue survey number.
+  if (head.key === 'rs' && isAnnounced) {
+    return [];
+  }
   const fits = AMOUNTS.has(head.key)
     ? digits <= MOST_AMOUNT_DIGITS || links.length > 0
     : digits >= FEWEST_REFERENCE_DIGITS || isAnnounced;

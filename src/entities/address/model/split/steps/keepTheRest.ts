@@ -13,7 +13,12 @@ import {
   type Word,
 } from '../message';
 import {isRelationAt, nameShapeOf} from '../nameShape';
-import {freePhrases, looksLikeAddress, SEPARATOR, textOf} from '../phrases';
+import {
+  freePhrases,
+  looksLikeAddress,
+  printedTextOf,
+  SEPARATOR,
+} from '../phrases';
 
 /** An address of up to this many characters is not worth a second line. */
 const SHORT_ADDRESS = 25;
@@ -62,14 +67,9 @@ function saysSomething(message: Message, part: Run): boolean {
   );
 }
 
-function printedText(part: Run): string {
+function partText(part: Run): string {
   const hash = part[0].before.trimEnd().endsWith('#') ? '#' : '';
-  const text = hash + textOf(part);
-  const unclosed = text.split('(').length - text.split(')').length;
-  if (unclosed === 0) {
-    return text;
-  }
-  return unclosed > 0 ? `${text})` : `(${text}`;
+  return hash + printedTextOf(part);
 }
 
 /** Breaks at the comma that is nearest to the middle. */
@@ -96,5 +96,5 @@ export function keepTheRest(
     .filter(isRun)
     .filter(part => saysSomething(message, part));
   take(parts.flat(), 'line');
-  return inTwoLines(parts.map(printedText));
+  return inTwoLines(parts.map(partText));
 }

@@ -1,13 +1,12 @@
 import {certain, doubtful, type CheckedField} from '../../checkedField';
 import {keyOf} from '../../lexicon';
+import type {PlaceTest} from '../../pinDirectory';
 import type {LabelKind} from '../../words/labelWords';
 import {
   endsLine,
   isFree,
   lastOf,
   take,
-  wordAfter,
-  wordBefore,
   type Message,
   type Run,
 } from '../message';
@@ -17,17 +16,9 @@ import {
   namesInTalk,
   openingNames,
 } from '../nameCandidates';
-import {
-  fullWordCount,
-  isRelationAt,
-  isShop,
-  USUAL_NAME_WORDS,
-  type NameShape,
-} from '../nameShape';
-import {freePhrases, textOf} from '../phrases';
-import {isTalk} from '../wordKinds';
-
-type PlaceTest = (name: string) => boolean;
+import {hasUnclearEdge} from '../nameEdges';
+import type {NameShape} from '../nameShape';
+import {freePhrases, printedTextOf, textOf} from '../phrases';
 
 const NOT_NAME_LABELS: (LabelKind | null)[] = [
   'part',
@@ -37,15 +28,27 @@ const NOT_NAME_LABELS: (LabelKind | null)[] = [
   'surname',
 ];
 
-/** Clear names first. A label outranks any position. */
+function isBelowPin({words}: Message, shape: NameShape): boolean {
+  return words.slice(0, shape.words[0].index).some(word => word.role === 'pin');
+}
+
+/** Clear names first, and a labelled one before any other. */
 function findCandidates(message: Message, isPlace: PlaceTest): NameShape[] {
   const phrases = freePhrases(message).filter(
     phrase => !NOT_NAME_LABELS.includes(phrase[0].label),
   );
   const labelled = labelledNames(message, phrases);
-  const placed = labelled.some(shape => shape.isClear)
-    ? []
-    : [...openingNames(message, phrases), ...closingNames(message, phrases)];
+  const answer = labelled.find(shape => shape.isClear);
+  const opening = openingNames(message, phrases);
+  // Below a whole address, "Name" may ask what to print on the goods.
+  const placed = answer
+    ? opening.filter(
+        ({words}) =>
+          words[0].label === null &&
+          endsLine(lastOf(words)) &&
+          isBelowPin(message, answer),
+      )
+    : [...opening, ...closingNames(message, phrases)];
   const unlabelled = [...placed, ...namesInTalk(message)].filter(
     ({words}) => !isPlace(textOf(words)),
   );
@@ -56,48 +59,13 @@ function findCandidates(message: Message, isPlace: PlaceTest): NameShape[] {
   ];
 }
 
-/** A name with no mark around it may hold a word of the talk or the address beside it. */
-function mayHoldStrayWord(
-  message: Message,
-  words: Run,
-  isPlace: PlaceTest,
-): boolean {
-  const neighbours = [
-    words[0].before === ' ' ? wordBefore(message, words) : undefined,
-    lastOf(words).after === ' ' ? wordAfter(message, words) : undefined,
-  ];
-  const [previous] = neighbours;
-  const touchesAddress = neighbours.some(
-    word =>
-      word?.role === 'place' ||
-      word?.role === 'pin' ||
-      (word?.role === null && !isRelationAt(message.words, word.index)),
-  );
-  const followsTalk =
-    previous?.role === 'dropped' && isTalk(previous) && previous.key !== 'is';
-  const isSuspect =
-    fullWordCount(words) > USUAL_NAME_WORDS ||
-    words.some(word => isPlace(word.text));
-  return (touchesAddress || followsTalk) && isSuspect && !isShop(words);
-}
-
-/** "Ravi (Bunty)" and "Name: Rao, Asha" may go on. A last "M" may mean mobile, and "h" may mean hai. */
-function hasUnclearEnd(message: Message, words: Run): boolean {
-  const last = lastOf(words);
-  const next = endsLine(last) ? undefined : wordAfter(message, words);
-  const isHalfAnswer =
-    words.length === 1 && next?.label === 'name' && endsLine(next);
-  return (
-    last.text === 'h' ||
-    (last.key === 'm' && next?.role === 'phone') ||
-    (isFree(next) && (last.after.trim() === '(' || isHalfAnswer))
-  );
-}
-
 /** A last initial keeps its full stop. */
 function nameText(words: Run): string {
   const {key, after} = lastOf(words);
-  return textOf(words) + (key.length === 1 && after.startsWith('.') ? '.' : '');
+  return (
+    printedTextOf(words) +
+    (key.length === 1 && after.startsWith('.') ? '.' : '')
+  );
 }
 
 /** "Ravi" at the foot of a message from Ravi Kumar is the same person. */
@@ -136,7 +104,6 @@ export function takeName(message: Message, isPlace: PlaceTest): CheckedField {
   const isInDoubt =
     !best.isClear ||
     rivals.some(rival => rival.isClear) ||
-    mayHoldStrayWord(message, best.words, isPlace) ||
-    hasUnclearEnd(message, best.words);
+    hasUnclearEdge(message, best.words, isPlace);
   return isInDoubt ? unsure : certain(name);
 }

@@ -27,27 +27,43 @@ function followsHouseWord(message: Message, first: Word): boolean {
   return previous?.kind === 'numbered' && !startsPhrase(message, first);
 }
 
-/** Two groups of three digits may also be a door number, as in "12-3-574-322". */
+/** Whether nothing but the state follows a number in its phrase. */
+function closesPhrase(message: Message, last: Word): boolean {
+  return (
+    endsPhrase(message, last) ||
+    STATES.matchAt(message.words, last.index + 1) !== undefined
+  );
+}
+
+/** Two groups of three digits are a door number in "12-3-574-322" and "401-107 Sai Complex". */
+function isDoorNumber(message: Message, first: Word, second: Word): boolean {
+  const isInCode =
+    isNumber(message.words[first.index - 1]) &&
+    INSIDE_DOOR_NUMBER.test(first.before);
+  const signs = [
+    followsHouseWord(message, first),
+    second.before === '-',
+    !closesPhrase(message, second),
+  ];
+  return isInCode || signs.filter(Boolean).length > 1;
+}
+
 function isSpacedPin(
   message: Message,
   first: Word,
   second: Word,
   isListed: boolean,
 ): boolean {
-  const isInCode =
-    isNumber(message.words[first.index - 1]) &&
-    INSIDE_DOOR_NUMBER.test(first.before);
   const closesAddress =
     !followsHouseWord(message, first) &&
     !startsPhrase(message, first) &&
-    endsPhrase(message, second);
+    closesPhrase(message, second);
+  // "201 202" are two shops side by side.
   const areNeighbours = Math.abs(Number(second.text) - Number(first.text)) <= 2;
-  if (isInCode) {
-    return false;
-  }
-  return isListed
+  const fits = isListed
     ? closesAddress || !areNeighbours
-    : closesAddress && first.after === ' ';
+    : closesAddress && second.before === ' ';
+  return fits && !isDoorNumber(message, first, second);
 }
 
 function isPin(message: Message, groups: Word[], pins: PinDirectory): boolean {
@@ -84,14 +100,6 @@ function pinsInRun(message: Message, run: Run, pins: PinDirectory): Word[][] {
     }
   }
   return found;
-}
-
-/** Whether nothing but the state follows a number in its phrase. */
-function closesPhrase(message: Message, last: Word): boolean {
-  return (
-    endsPhrase(message, last) ||
-    STATES.matchAt(message.words, last.index + 1) !== undefined
-  );
 }
 
 /** The old short form, as in "Mumbai-58". */

@@ -9,13 +9,14 @@ import {
   touchesPlace,
   type Mention,
 } from '../mentions';
-import {take, type Message, type Word} from '../message';
+import {isFree, take, wordAfter, type Message, type Word} from '../message';
 import {freePhrases, textOf} from '../phrases';
-import {isOpener} from '../wordKinds';
+import {isOpener, isProper} from '../wordKinds';
 
 const COUNTRY = createLexicon([[true, termsOf(COUNTRY_NAMES)]]);
 const STATE_LABELS = wordSet(STATE_WORDS);
 const LONGEST_SHORT_FORM = 3;
+const CAPITALS = /^[A-Z]+$/;
 
 /** "India" on its own or after a place, but not in "Bank of India" or "Bharat Nagar". */
 function takeCountry(message: Message): void {
@@ -67,16 +68,29 @@ function standsAsState(
   const previous = leading.at(-1);
   const isConfirmed =
     record !== undefined && statesOf(record).includes(meaning);
-  // "or" and "as" are codes of states too.
-  if (!isConfirmed && (words[0].kind === 'joining' || isOpener(previous))) {
+  // "ka" and "as" are codes of states too.
+  const isPlainWord =
+    words[0].kind === 'joining' &&
+    !(CAPITALS.test(words[0].text) && touchesPlace(message, words));
+  if (!isConfirmed && (isPlainWord || isOpener(previous))) {
     return false;
   }
   if (!previous || isTown(previous, record)) {
     return true;
   }
-  return isShortForm(mention)
-    ? touchesPlace(message, words) && (isConfirmed || words.length > 1)
-    : isConfirmed || !leading.some(word => word.kind === 'landmark');
+  if (isShortForm(mention)) {
+    return (
+      touchesPlace(message, words) &&
+      (isConfirmed || words.length > 1 || CAPITALS.test(words[0].text))
+    );
+  }
+  // "Hotel Rajasthan" in the middle of an address names no state.
+  const mayEndAddress =
+    isProper(previous) || !isFree(wordAfter(message, words));
+  return (
+    isConfirmed ||
+    (mayEndAddress && !leading.some(word => word.kind === 'landmark'))
+  );
 }
 
 function stateMentions(message: Message, record?: PinRef): Mention<string>[] {

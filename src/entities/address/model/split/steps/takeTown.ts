@@ -17,7 +17,7 @@ import {
   type Message,
   type Run,
 } from '../message';
-import {freePhrases, textOf} from '../phrases';
+import {freePhrases, SEPARATOR, textOf} from '../phrases';
 import {isOpener, isProper} from '../wordKinds';
 
 const MOST_TOWN_WORDS = 2;
@@ -93,6 +93,26 @@ function townByPosition(
   return isBareName && !isInCity ? {words: phrase, labels: []} : undefined;
 }
 
+/** The name that is written with the PIN outranks a post office named before it. */
+function townAfterPostOffice(
+  message: Message,
+  known: Town[],
+  placed?: Town,
+): Town | undefined {
+  if (!placed) {
+    return undefined;
+  }
+  const next = wordAfter(message, placed.words);
+  const isWithPin = next?.role === 'pin' && !SEPARATOR.test(next.before);
+  return isWithPin &&
+    !known.some(
+      ({words}) =>
+        CITIES.find(textOf(words)) ?? words.includes(lastOf(placed.words)),
+    )
+    ? placed
+    : undefined;
+}
+
 /** Takes the town in the customer's spelling, with any repeat, so that it is printed once. */
 export function takeTown(
   message: Message,
@@ -116,12 +136,14 @@ export function takeTown(
     record,
   );
 
+  const placed = townByPosition(message, phrases, record);
   const town =
     labelledTown(phrases) ??
+    townAfterPostOffice(message, known, placed) ??
     bestKnownTown(known, record) ??
     known.at(-1) ??
     phrases.flatMap(districtIn).at(0) ??
-    townByPosition(message, phrases, record);
+    placed;
   if (!town) {
     return '';
   }

@@ -1,0 +1,77 @@
+import type {PlaceTest} from '../pinDirectory';
+import {
+  endsLine,
+  isFree,
+  lastOf,
+  wordAfter,
+  wordBefore,
+  type Message,
+  type Run,
+  type Word,
+} from './message';
+import {
+  fullWordCount,
+  isRelationAt,
+  isShop,
+  USUAL_NAME_WORDS,
+} from './nameShape';
+import {isTalk} from './wordKinds';
+
+function isOfAddress({words}: Message, word: Word): boolean {
+  return isFree(word)
+    ? !isRelationAt(words, word.index)
+    : word.role === 'place' || word.role === 'pin';
+}
+
+/** A name with no mark around it may hold a word of the talk or the address beside it. */
+function mayHoldStrayWord(
+  message: Message,
+  name: Run,
+  isPlace: PlaceTest,
+): boolean {
+  const previous =
+    name[0].before === ' ' ? wordBefore(message, name) : undefined;
+  const next =
+    lastOf(name).after === ' ' ? wordAfter(message, name) : undefined;
+  const touchesAddress = [previous, next].some(
+    word => word && isOfAddress(message, word),
+  );
+  const followsTalk =
+    previous?.role === 'dropped' && isTalk(previous) && previous.key !== 'is';
+  const isLong =
+    fullWordCount(name) > USUAL_NAME_WORDS + (isShop(name) ? 1 : 0);
+  return (
+    (touchesAddress || followsTalk) &&
+    (isLong || name.some(word => isPlace(word.text)))
+  );
+}
+
+/** "Ravi (Bunty)" and "Name: Rao, Asha" go on, and a surname such as Kota is also a town. */
+function mayGoOn(name: Run, next: Word): boolean {
+  if (next.role === 'place') {
+    return next.before === ' ';
+  }
+  const isHalfAnswer =
+    name.length === 1 && next.label === 'name' && endsLine(next);
+  return isFree(next) && (isHalfAnswer || next.before.trim() === '(');
+}
+
+/** "M" before a phone may mean mobile, and "h" may mean hai. */
+function mayEndInFalseInitial(name: Run, next?: Word): boolean {
+  const last = lastOf(name);
+  return last.text === 'h' || (last.key === 'm' && next?.role === 'phone');
+}
+
+/** Whether a name may truly start or end at another word than it seems to. */
+export function hasUnclearEdge(
+  message: Message,
+  name: Run,
+  isPlace: PlaceTest,
+): boolean {
+  const next = endsLine(lastOf(name)) ? undefined : wordAfter(message, name);
+  return (
+    mayHoldStrayWord(message, name, isPlace) ||
+    mayEndInFalseInitial(name, next) ||
+    (next !== undefined && mayGoOn(name, next))
+  );
+}
