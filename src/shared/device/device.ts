@@ -1,4 +1,4 @@
-import {createRequiredContext} from '@/shared/lib/createRequiredContext';
+import {createRequiredContext} from '../lib/createRequiredContext';
 import type {BluetoothPrinter} from './bluetoothPrinter';
 import type {CameraPreview} from './camera';
 import type {Clipboard} from './clipboard';

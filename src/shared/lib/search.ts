@@ -1,5 +1,5 @@
-const HINDI_DIGIT = /[०-९]/g;
-const HINDI_ZERO = 0x966;
+import {toAsciiDigits} from './numbers';
+
 /** Typed in some spellings and not in others: the nukta and the joiners. */
 const OPTIONAL_MARKS = /\u093c|\u200c|\u200d/g;
 const CHANDRABINDU = /\u0901/g;
@@ -7,18 +7,35 @@ const ANUSVARA = '\u0902';
 const COUNTRY_CODE = /\+91|^0(?=[6-9])/;
 const WORD_BREAKS = /[\s,.-]+/;
 
-/** Text in the form that searches compare. Work it out once for each entry. */
+/** Each item with its text in the form that searches compare. */
+export type SearchIndex<Item> = {item: Item; text: string}[];
+
 export function searchable(text: string): string {
-  return text
+  return toAsciiDigits(text)
     .normalize('NFD')
     .toLowerCase()
-    .replace(HINDI_DIGIT, digit => String(digit.charCodeAt(0) - HINDI_ZERO))
     .replace(OPTIONAL_MARKS, '')
     .replace(CHANDRABINDU, ANUSVARA);
 }
 
-/** Tests whether a searchable text holds every word of the query. */
-export function matcherFor(query: string): (searchableText: string) => boolean {
+export function indexForSearch<Item>(
+  items: readonly Item[],
+  textOf: (item: Item) => string,
+): SearchIndex<Item> {
+  return items.map(item => ({item, text: searchable(textOf(item))}));
+}
+
+/** Compares code units, since `localeCompare` takes seconds on a long list. */
+export function alphabetical<Item>(
+  index: SearchIndex<Item>,
+): SearchIndex<Item> {
+  return [...index].sort((a, b) => (a.text < b.text ? -1 : 1));
+}
+
+/** The items whose text holds every word of the query. */
+export function search<Item>(index: SearchIndex<Item>, query: string): Item[] {
   const words = searchable(query).replace(COUNTRY_CODE, '').split(WORD_BREAKS);
-  return text => words.every(word => text.includes(word));
+  return index
+    .filter(({text}) => words.every(word => text.includes(word)))
+    .map(({item}) => item);
 }

@@ -1,6 +1,7 @@
+import type {RouteProp} from '@react-navigation/native';
+import type {Routes} from './useStackNavigation';
+
 /** The props of the screen for a route. */
-export interface ScreenProps<
-  Route extends keyof ReactNavigation.RootParamList,
-> {
-  route: {params: ReactNavigation.RootParamList[Route]};
+export interface ScreenProps<Name extends keyof Routes> {
+  route: RouteProp<Routes, Name>;
 }

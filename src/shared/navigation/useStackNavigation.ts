@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {NativeStackNavigationProp} from '@react-navigation/native-stack';
 
-type Routes = {
+export type Routes = {
   [
     Name in keyof ReactNavigation.RootParamList
   ]: ReactNavigation.RootParamList[Name];

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import {createStore, type StoreApi} from 'zustand/vanilla';
-import type {LoadedValues} from '@/shared/device/repository';
+import type {LoadedValues} from '../device/repository';
 import {
   decodeBucket,
   encodeBucket,

@@ -1,4 +1,4 @@
-import type {Repository} from '@/shared/device/repository';
+import type {Repository} from '../device/repository';
 import type {StoredRow} from './buckets';
 import {
   openCollection,

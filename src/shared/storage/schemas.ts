@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import type {Limits} from '../lib/numbers';
 
 // Stored rows are checked with valibot. Forms use yup, which is far too slow
 // for the thousands of rows that are read at start-up.
@@ -13,4 +14,8 @@ export function integerBetween(
   max: number,
 ): v.GenericSchema<number> {
   return v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
+}
+
+export function numberWithin({min, max}: Limits): v.GenericSchema<number> {
+  return v.pipe(v.number(), v.minValue(min), v.maxValue(max));
 }

@@ -1,7 +1,7 @@
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
-import {createRequiredContext} from '@/shared/lib/createRequiredContext';
-import {useToast} from '@/shared/ui/ToastProvider';
+import {createRequiredContext} from '../lib/createRequiredContext';
+import {useToast} from '../ui/ToastProvider';
 import type {Database} from './database';
 
 export const [DatabaseContext, useDatabase] =

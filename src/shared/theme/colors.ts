@@ -58,6 +58,8 @@ export const PAPER_COLORS = {
   accent: LIGHT_COLORS.accent,
 };
 
+export const PAPER_SHADOW = '0 2px 12px rgba(20, 27, 69, 0.2)';
+
 /** A meaning, with the colours of its words and of the ground behind them. */
 export const TONES = {
   accent: {ink: 'accent', fill: 'accentFill'},

@@ -6,9 +6,6 @@ import {
   useState,
   type ReactNode,
 } from 'react';
-import {useTranslation} from 'react-i18next';
-import {Keyboard, StyleSheet, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import BottomSheet, {
   BottomSheetBackdrop,
   BottomSheetScrollView,
@@ -16,9 +13,12 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import {Portal} from '@gorhom/portal';
-import {useBackButton} from '@/shared/navigation/useBackButton';
-import {useColors} from '@/shared/theme/ColorsProvider';
-import {GAP, GUTTER, MIN_TOUCH, RADIUS} from '@/shared/theme/metrics';
+import {useTranslation} from 'react-i18next';
+import {Keyboard, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useBackButton} from '../navigation/useBackButton';
+import {useColors} from '../theme/ColorsProvider';
+import {GAP, GUTTER, MIN_TOUCH, RADIUS} from '../theme/metrics';
 import {useCoverScreen} from './PanelHost';
 import {Text} from './Text';
 

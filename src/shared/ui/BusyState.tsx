@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
-import {useColors} from '@/shared/theme/ColorsProvider';
-import {GAP, GUTTER} from '@/shared/theme/metrics';
+import {useColors} from '../theme/ColorsProvider';
+import {GAP, GUTTER} from '../theme/metrics';
 import {Text} from './Text';
 
 export function BusyState({label}: {label: string}): ReactNode {

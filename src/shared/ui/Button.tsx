@@ -5,9 +5,9 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import type {ColorName} from '@/shared/theme/colors';
-import {useColors} from '@/shared/theme/ColorsProvider';
-import {GUTTER, MIN_TOUCH, RADIUS} from '@/shared/theme/metrics';
+import type {ColorName} from '../theme/colors';
+import {useColors} from '../theme/ColorsProvider';
+import {GUTTER, MIN_TOUCH, RADIUS} from '../theme/metrics';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 import {Touchable, type Action} from './Touchable';

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View, type ViewProps} from 'react-native';
-import {useColors} from '@/shared/theme/ColorsProvider';
-import {GAP, GUTTER, RADIUS} from '@/shared/theme/metrics';
+import {useColors} from '../theme/ColorsProvider';
+import {GAP, GUTTER, RADIUS} from '../theme/metrics';
 
 interface Props extends ViewProps {
   /** No padding, for rows that bring their own. */

@@ -1,6 +1,6 @@
 import {useCallback, useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {createRequiredContext} from '@/shared/lib/createRequiredContext';
+import {createRequiredContext} from '../lib/createRequiredContext';
 import {BottomPanel} from './BottomPanel';
 import {Button} from './Button';
 import {Text} from './Text';

@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useColors} from '@/shared/theme/ColorsProvider';
+import {useColors} from '../theme/ColorsProvider';
 
 export function Divider(): ReactNode {
   const colors = useColors();

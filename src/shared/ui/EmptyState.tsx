@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import type {Tone} from '@/shared/theme/colors';
-import {GAP, GUTTER} from '@/shared/theme/metrics';
+import type {Tone} from '../theme/colors';
+import {GAP, GUTTER} from '../theme/metrics';
 import type {IconName} from './Icon';
 import {IconTile} from './IconTile';
 import {Text} from './Text';

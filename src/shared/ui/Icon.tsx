@@ -3,8 +3,8 @@ import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static';
-import type {ColorName} from '@/shared/theme/colors';
-import {useColors} from '@/shared/theme/ColorsProvider';
+import type {ColorName} from '../theme/colors';
+import {useColors} from '../theme/ColorsProvider';
 
 export type IconName = MaterialDesignIconsIconName;
 

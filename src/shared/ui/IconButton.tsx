@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import type {ColorName} from '@/shared/theme/colors';
-import {useColors} from '@/shared/theme/ColorsProvider';
-import {MIN_TOUCH, RADIUS} from '@/shared/theme/metrics';
+import type {ColorName} from '../theme/colors';
+import {useColors} from '../theme/ColorsProvider';
+import {MIN_TOUCH, RADIUS} from '../theme/metrics';
 import {Icon, type IconName} from './Icon';
 import {Touchable, type Action} from './Touchable';
 

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {TONES, type Tone} from '@/shared/theme/colors';
-import {useColors} from '@/shared/theme/ColorsProvider';
+import {TONES, type Tone} from '../theme/colors';
+import {useColors} from '../theme/ColorsProvider';
 import {Icon, type IconName} from './Icon';
 
 interface Props {

@@ -5,8 +5,8 @@ import {
   type TextInputInstance,
   type TextInputProps,
 } from 'react-native';
-import {useColors} from '@/shared/theme/ColorsProvider';
-import {FONT, MAX_FONT_SCALE} from '@/shared/theme/metrics';
+import {useColors} from '../theme/ColorsProvider';
+import {FONT, MAX_FONT_SCALE} from '../theme/metrics';
 
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInputInstance>;

@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {TONES, type Tone} from '@/shared/theme/colors';
-import {useColors} from '@/shared/theme/ColorsProvider';
-import {GAP, MIN_TOUCH, RADIUS} from '@/shared/theme/metrics';
+import {TONES, type Tone} from '../theme/colors';
+import {useColors} from '../theme/ColorsProvider';
+import {GAP, MIN_TOUCH, RADIUS} from '../theme/metrics';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 import {Touchable, type Action} from './Touchable';

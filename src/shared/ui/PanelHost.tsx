@@ -7,9 +7,10 @@ import {
   type ReactNode,
   type SetStateAction,
 } from 'react';
-import {StyleSheet, View} from 'react-native';
 import {PortalProvider} from '@gorhom/portal';
-import {createRequiredContext} from '@/shared/lib/createRequiredContext';
+import {StyleSheet, View} from 'react-native';
+import {createRequiredContext} from '../lib/createRequiredContext';
+import {useColors} from '../theme/ColorsProvider';
 
 const OpenCountContext = createContext(0);
 const [SetOpenCountContext, useSetOpenCount] =
@@ -27,11 +28,19 @@ export function PanelHost({children}: {children: ReactNode}): ReactNode {
   );
 }
 
+export function useIsPanelOpen(): boolean {
+  return useContext(OpenCountContext) > 0;
+}
+
 /** Keeps screen readers out of the screens while a panel covers them. */
 export function BehindPanels({children}: {children: ReactNode}): ReactNode {
-  const covered = useContext(OpenCountContext) > 0;
+  const covered = useIsPanelOpen();
+  const colors = useColors();
   return (
-    <View aria-hidden={covered} collapsable={false} style={styles.screens}>
+    <View
+      aria-hidden={covered}
+      collapsable={false}
+      style={[styles.screens, {backgroundColor: colors.page}]}>
       {children}
     </View>
   );

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import Svg, {G, Rect} from 'react-native-svg';
-import {PAPER_COLORS} from '@/shared/theme/colors';
+import {PAPER_COLORS} from '../theme/colors';
 
 const KRAFT = '#D9B07C';
 const TAPE = '#C59A5F';

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useColors} from '@/shared/theme/ColorsProvider';
-import {RADIUS} from '@/shared/theme/metrics';
+import {useColors} from '../theme/ColorsProvider';
+import {RADIUS} from '../theme/metrics';
 import {Text} from './Text';
 
 interface Props {

@@ -6,8 +6,8 @@ import {
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useColors} from '@/shared/theme/ColorsProvider';
-import {GAP, GUTTER} from '@/shared/theme/metrics';
+import {useColors} from '../theme/ColorsProvider';
+import {GAP, GUTTER} from '../theme/metrics';
 import {ScreenHeader, type ScreenHeaderProps} from './ScreenHeader';
 
 interface BodyProps {
@@ -19,6 +19,8 @@ interface BodyProps {
 interface Props extends ScreenHeaderProps, BodyProps {
   /** For a body that scrolls by itself, such as a list. It gets no padding. */
   fixed?: boolean;
+  /** Stays under the header while the body scrolls. */
+  pinned?: ReactNode;
 }
 
 /** Leaves a field's error or hint in view above the footer. */
@@ -26,6 +28,7 @@ const ROOM_UNDER_FIELD = 48;
 
 export function Screen({
   fixed = false,
+  pinned,
   footer,
   children,
   ...header
@@ -40,6 +43,7 @@ export function Screen({
         {backgroundColor: colors.page, paddingLeft: left, paddingRight: right},
       ]}>
       <ScreenHeader {...header} />
+      {!!pinned && <View style={styles.pinned}>{pinned}</View>}
       <Body footer={footer}>{children}</Body>
     </View>
   );
@@ -101,6 +105,12 @@ function Footer({children, onLayout}: ViewProps): ReactNode {
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
+  pinned: {
+    gap: GAP,
+    paddingHorizontal: GUTTER,
+    paddingTop: GAP,
+    paddingBottom: 4,
+  },
   content: {flexGrow: 1, gap: GAP, padding: GUTTER},
   footer: {
     gap: 8,

@@ -1,9 +1,9 @@
 import type {ReactNode} from 'react';
+import {DrawerActions, useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {DrawerActions, useNavigation} from '@react-navigation/native';
-import {useColors} from '@/shared/theme/ColorsProvider';
+import {useColors} from '../theme/ColorsProvider';
 import type {IconName} from './Icon';
 import {IconButton} from './IconButton';
 import {Text} from './Text';

@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useColors} from '@/shared/theme/ColorsProvider';
-import {GAP, MIN_TOUCH, RADIUS} from '@/shared/theme/metrics';
+import {useColors} from '../theme/ColorsProvider';
+import {GAP, MIN_TOUCH, RADIUS} from '../theme/metrics';
 import {Icon} from './Icon';
 import {IconButton} from './IconButton';
 import {Input} from './Input';

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
-import {useColors} from '@/shared/theme/ColorsProvider';
-import {MIN_TOUCH, RADIUS} from '@/shared/theme/metrics';
+import {useColors} from '../theme/ColorsProvider';
+import {MIN_TOUCH, RADIUS} from '../theme/metrics';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
@@ -15,8 +15,9 @@ interface Props<Value> {
 }
 
 const INSET = 3;
+const MOST_IN_ONE_ROW = 4;
 
-/** One choice out of two to four. */
+/** One choice out of a few. */
 export function Segmented<Value extends string>({
   label,
   options,
@@ -42,7 +43,10 @@ export function Segmented<Value extends string>({
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
-            style={styles.option}>
+            style={[
+              styles.option,
+              options.length > MOST_IN_ONE_ROW && styles.third,
+            ]}>
             <View style={[styles.face, chosen && chosenLook]}>
               <Text
                 variant="strong"
@@ -60,8 +64,9 @@ export function Segmented<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  track: {flexDirection: 'row', borderRadius: RADIUS.field},
-  option: {flex: 1, minHeight: MIN_TOUCH, padding: INSET},
+  track: {flexDirection: 'row', flexWrap: 'wrap', borderRadius: RADIUS.field},
+  third: {flexBasis: '30%'},
+  option: {flexGrow: 1, flexBasis: 0, minHeight: MIN_TOUCH, padding: INSET},
   face: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {FONT, MIN_TOUCH} from '@/shared/theme/metrics';
+import {FONT, MIN_TOUCH} from '../theme/metrics';
 import {IconButton} from './IconButton';
 import {Input, type InputProps} from './Input';
 

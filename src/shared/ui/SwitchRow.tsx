@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useColors} from '@/shared/theme/ColorsProvider';
-import {GAP, MIN_TOUCH, RADIUS} from '@/shared/theme/metrics';
+import {useColors} from '../theme/ColorsProvider';
+import {GAP, MIN_TOUCH, RADIUS} from '../theme/metrics';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 

@@ -1,12 +1,8 @@
 import type {ReactNode} from 'react';
-import {Text as NativeText, StyleSheet, type TextProps} from 'react-native';
-import type {ColorName} from '@/shared/theme/colors';
-import {useColors} from '@/shared/theme/ColorsProvider';
-import {
-  MAX_FONT_SCALE,
-  TEXT_STYLES,
-  type TextVariant,
-} from '@/shared/theme/metrics';
+import {StyleSheet, Text as NativeText, type TextProps} from 'react-native';
+import type {ColorName} from '../theme/colors';
+import {useColors} from '../theme/ColorsProvider';
+import {MAX_FONT_SCALE, TEXT_STYLES, type TextVariant} from '../theme/metrics';
 
 interface Props extends TextProps {
   variant?: TextVariant;

@@ -1,7 +1,7 @@
 import {useState, type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {useColors} from '@/shared/theme/ColorsProvider';
-import {GAP, GUTTER, RADIUS} from '@/shared/theme/metrics';
+import {useColors} from '../theme/ColorsProvider';
+import {GAP, GUTTER, RADIUS} from '../theme/metrics';
 import {Input, type InputProps} from './Input';
 
 interface Props extends Omit<InputProps, 'onFocus' | 'onBlur'> {

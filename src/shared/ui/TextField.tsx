@@ -1,8 +1,8 @@
 import {useState, type ReactNode} from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
-import type {ColorName} from '@/shared/theme/colors';
-import {useColors} from '@/shared/theme/ColorsProvider';
-import {RADIUS} from '@/shared/theme/metrics';
+import type {ColorName} from '../theme/colors';
+import {useColors} from '../theme/ColorsProvider';
+import {RADIUS} from '../theme/metrics';
 import {Input, type InputProps} from './Input';
 import {Text} from './Text';
 
@@ -14,6 +14,8 @@ export interface TextFieldProps extends Omit<InputProps, 'style'> {
   inDoubt?: boolean;
   /** Shown after the value, such as "mm". */
   unit?: string;
+  /** Grows to show a long value whole, though it stays one line of text. */
+  wraps?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -40,6 +42,7 @@ export function TextField({
   hint,
   inDoubt = false,
   unit,
+  wraps = false,
   style,
   onFocus,
   onBlur,
@@ -69,6 +72,11 @@ export function TextField({
         <View style={styles.valueRow}>
           <Input
             aria-label={label}
+            multiline={wraps}
+            scrollEnabled={!wraps}
+            submitBehavior={
+              inputProps.enterKeyHint === 'next' ? 'submit' : 'blurAndSubmit'
+            }
             onFocus={event => {
               setFocused(true);
               onFocus?.(event);

@@ -1,9 +1,9 @@
 import {useCallback, useEffect, useState, type ReactNode} from 'react';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {createRequiredContext} from '@/shared/lib/createRequiredContext';
-import {useColors} from '@/shared/theme/ColorsProvider';
-import {GAP, GUTTER, MIN_TOUCH, RADIUS} from '@/shared/theme/metrics';
+import {createRequiredContext} from '../lib/createRequiredContext';
+import {useColors} from '../theme/ColorsProvider';
+import {GAP, GUTTER, MIN_TOUCH, RADIUS} from '../theme/metrics';
 import {Icon} from './Icon';
 import {Text} from './Text';
 

@@ -2,7 +2,7 @@ import {
   addressPlace,
   addressTitle,
 } from '@/entities/address/model/describeAddress';
-import type {Label} from './label';
+import type {AddressLabel, Label} from './label';
 
 export function labelTitle(label: Label): string {
   return label.kind === 'item' ? label.text : addressTitle(label.snapshot);
@@ -13,6 +13,13 @@ export function labelPlace(label: Label): string {
   return label.kind === 'item' ? '' : addressPlace(label.snapshot);
 }
 
+export function lacksCodAmount({payment}: AddressLabel): boolean {
+  return payment?.kind === 'cod' && payment.rupees === null;
+}
+
 export function hasDoubts(label: Label): boolean {
-  return label.kind === 'address' && label.snapshot.doubts.length > 0;
+  return (
+    label.kind === 'address' &&
+    (label.snapshot.doubts.length > 0 || lacksCodAmount(label))
+  );
 }

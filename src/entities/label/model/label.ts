@@ -7,7 +7,8 @@ import type {Picture} from '@/shared/drawing/picture';
 
 export const MAX_COD_RUPEES = 9_999_999;
 
-export type Payment = {kind: 'prepaid'} | {kind: 'cod'; rupees: number};
+/** A null amount is one that an order file did not give. The seller is asked for it. */
+export type Payment = {kind: 'prepaid'} | {kind: 'cod'; rupees: number | null};
 
 export interface AddressLabel {
   kind: 'address';

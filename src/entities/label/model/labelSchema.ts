@@ -5,7 +5,10 @@ import {MAX_COD_RUPEES, type Label} from './label';
 
 const paymentSchema = v.variant('kind', [
   v.object({kind: v.literal('prepaid')}),
-  v.object({kind: v.literal('cod'), rupees: integerBetween(1, MAX_COD_RUPEES)}),
+  v.object({
+    kind: v.literal('cod'),
+    rupees: v.nullable(integerBetween(1, MAX_COD_RUPEES)),
+  }),
 ]);
 
 export const labelSchema: v.GenericSchema<Label> = v.variant('kind', [

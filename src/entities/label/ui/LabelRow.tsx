@@ -10,13 +10,11 @@ import type {Label} from '../model/label';
 
 interface Props extends Pick<
   ComponentProps<typeof ListRow>,
-  'actions' | 'choice' | 'onPress' | 'onLongPress'
+  'actions' | 'choice' | 'icon' | 'onPress' | 'onLongPress'
 > {
   label: Label;
-  /** Shown after the label's own badges. */
-  badges?: readonly BadgeProps[];
-  /** Stands in place of the label's icon. */
-  leading?: ReactNode;
+  copies?: number;
+  printed?: boolean;
 }
 
 /** A lone badge sits beside a title this short. Otherwise badges go underneath. */
@@ -31,9 +29,12 @@ function badgesOf(label: Label, t: TFunction): BadgeProps[] {
     tone: 'doubt',
   }));
   if (label.payment?.kind === 'cod') {
-    badges.push({
-      label: t('label.cod', {amount: formatRupees(label.payment.rupees)}),
-    });
+    const {rupees} = label.payment;
+    badges.push(
+      rupees === null
+        ? {label: t('label.check.amount'), tone: 'doubt'}
+        : {label: t('label.cod', {amount: formatRupees(rupees)})},
+    );
   }
   if (label.payment?.kind === 'prepaid') {
     badges.push({label: t('label.prepaid'), tone: 'neutral'});
@@ -44,26 +45,30 @@ function badgesOf(label: Label, t: TFunction): BadgeProps[] {
 /** A label in a list: who it is for, where it goes and what to know about it. */
 export function LabelRow({
   label,
-  badges = [],
-  leading,
+  copies = 1,
+  printed = false,
   ...rowProps
 }: Props): ReactNode {
   const {t} = useTranslation();
   const title = labelTitle(label);
   const icon =
     label.kind === 'item' ? 'tag-text-outline' : 'package-variant-closed';
-  const shown = [...badgesOf(label, t), ...badges].map(badge => (
-    <Badge key={badge.label} {...badge} />
-  ));
+  const badges = badgesOf(label, t);
+  if (copies > 1) {
+    badges.push({label: t('label.copies', {copies}), tone: 'neutral'});
+  }
+  if (printed) {
+    badges.push({label: t('label.printed'), tone: 'success', icon: 'check'});
+  }
+  const shown = badges.map(badge => <Badge key={badge.label} {...badge} />);
   const beside = shown.length === 1 && title.length <= SHORT_TITLE_LENGTH;
 
   return (
     <ListRow
       title={title}
       detail={labelPlace(label)}
-      icon={leading ? undefined : icon}
+      icon={icon}
       tone={hasDoubts(label) ? 'doubt' : 'accent'}
-      leading={leading}
       trailing={beside && <View style={styles.beside}>{shown}</View>}
       {...rowProps}>
       {!beside && shown.length > 0 && <View style={styles.under}>{shown}</View>}

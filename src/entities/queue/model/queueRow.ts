@@ -1,9 +1,13 @@
 import type {AddressText} from '@/entities/address/model/address';
-import {isSameDestination} from '@/entities/address/model/sameCustomer';
+import {
+  destinationKey,
+  isSameDestination,
+} from '@/entities/address/model/sameCustomer';
 import type {Label} from '@/entities/label/model/label';
+import type {Limits} from '@/shared/lib/numbers';
 
-/** A full sheet of the smallest stickers, and then some. */
-export const MAX_COPIES = 500;
+/** Enough for several full sheets of the smallest stickers. */
+export const COPIES: Limits = {min: 1, max: 500};
 
 export interface QueueRow {
   id: string;
@@ -33,5 +37,21 @@ export function isInQueue(
   return rows.some(
     ({label}) =>
       label.kind === 'address' && isSameDestination(label.snapshot, address),
+  );
+}
+
+/** As `isInQueue`, for many labels at once. Items are never counted as repeats. */
+export function alreadyInQueue(
+  rows: readonly QueueRow[],
+  labels: readonly Label[],
+): Label[] {
+  const queued = new Set(
+    rows.map(
+      ({label}) => label.kind === 'address' && destinationKey(label.snapshot),
+    ),
+  );
+  return labels.filter(
+    label =>
+      label.kind === 'address' && queued.has(destinationKey(label.snapshot)),
   );
 }

@@ -9,11 +9,19 @@ import {
   integerBetween,
   timestamp,
 } from '@/shared/storage/schemas';
-import {MAX_COPIES, type QueueRow} from './queueRow';
+import {COPIES, type QueueRow} from './queueRow';
+
+interface NewRow {
+  id?: string;
+  label: Label;
+  copies: number;
+}
 
 export interface Queue {
   store: StoreApi<readonly QueueRow[]>;
-  add: (labels: readonly Label[]) => void;
+  /** Adds one copy of each label, and returns the ids of the new rows. */
+  add: (labels: readonly Label[]) => string[];
+  addRows: (rows: readonly NewRow[]) => string[];
   /** An edited row has not been printed as it now reads, so it loses that mark. */
   edit: (id: string, label: Label) => void;
   setCopies: (ids: readonly string[], copies: number) => void;
@@ -27,7 +35,7 @@ const rowSchema: v.GenericSchema<QueueRow> = v.object({
   id: v.string(),
   label: labelSchema,
   order: finiteNumber,
-  copies: integerBetween(1, MAX_COPIES),
+  copies: integerBetween(COPIES.min, COPIES.max),
   createdAt: timestamp,
   printedAt: v.optional(timestamp),
 });
@@ -55,18 +63,28 @@ export function createQueue(database: Database): Queue {
     );
   }
 
-  function add(labels: readonly Label[]): void {
+  function addRows(newRows: readonly NewRow[]): string[] {
     const next = rows().reduce((end, row) => Math.max(end, row.order + 1), 0);
     const createdAt = new Date().toISOString();
-    put(
-      labels.map((label, index) => ({
-        id: uuid(),
-        label,
-        order: next + index,
-        copies: 1,
-        createdAt,
-      })),
-    );
+    const added = newRows.map(({id = uuid(), label, copies}, index) => ({
+      id,
+      label,
+      order: next + index,
+      copies,
+      createdAt,
+    }));
+    put(added);
+    return added.map(row => row.id);
+  }
+
+  function edit(id: string, label: Label): void {
+    const before = rows().find(row => row.id === id)?.label;
+    // Parsing puts the keys in their stored order, so equal labels give equal text.
+    if (
+      JSON.stringify(v.parse(labelSchema, label)) !== JSON.stringify(before)
+    ) {
+      change([id], {label, printedAt: undefined});
+    }
   }
 
   function moveAfter(ids: readonly string[], afterId: string | null): void {
@@ -89,8 +107,9 @@ export function createQueue(database: Database): Queue {
 
   return {
     store,
-    add,
-    edit: (id, label) => change([id], {label, printedAt: undefined}),
+    add: labels => addRows(labels.map(label => ({label, copies: 1}))),
+    addRows,
+    edit,
     setCopies: (ids, copies) => change(ids, {copies}),
     markPrinted: ids => change(ids, {printedAt: new Date().toISOString()}),
     moveAfter,

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import {numberWithin} from '@/shared/storage/schemas';
 import {isCorrectionInRange} from './correction';
 import {fitsPage, MEASURE_LIMITS, type Measure} from './layoutRules';
 import type {Correction, SheetLayout} from './sheet';
@@ -23,8 +24,7 @@ export interface SheetMemo {
 }
 
 function measure(name: Measure): v.GenericSchema<number> {
-  const {min, max} = MEASURE_LIMITS[name];
-  return v.pipe(v.number(), v.minValue(min), v.maxValue(max));
+  return numberWithin(MEASURE_LIMITS[name]);
 }
 
 const layoutSchema = v.object({

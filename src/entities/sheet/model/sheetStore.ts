@@ -1,5 +1,5 @@
-import {shallow} from 'zustand/vanilla/shallow';
 import type {StoreApi} from 'zustand/vanilla';
+import {shallow} from 'zustand/vanilla/shallow';
 import type {Database} from '@/shared/storage/database';
 import {isSamePage, paperOf} from './layoutRules';
 import type {Correction, Sheet} from './sheet';

@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {TFunction} from 'i18next';
+import {useTranslation} from 'react-i18next';
 import {isOtherMake} from '../model/builtInSheets';
 import {cellCount} from '../model/cells';
 import {formatMm} from '../model/millimetres';

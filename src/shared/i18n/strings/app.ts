@@ -9,6 +9,8 @@ const en = {
     Sheets: 'Sheets',
     Settings: 'Settings',
   },
+  unreadData:
+    'Some saved data could not be read, so it is not shown or backed up. It has not been erased. Try opening Parchi again.',
   failedTitle: 'This screen could not open',
   failedText:
     'Your saved labels and addresses are safe. Try again, or go back.',
@@ -25,6 +27,8 @@ const hi: typeof en = {
     Sheets: 'शीट',
     Settings: 'सेटिंग',
   },
+  unreadData:
+    'कुछ सेव किया डेटा पढ़ा नहीं जा सका, इसलिए वह न दिखेगा न बैकअप में जाएगा। वह मिटा नहीं है। पर्ची को दोबारा खोलकर देखें।',
   failedTitle: 'यह स्क्रीन खुल नहीं पाई',
   failedText: 'आपके सेव किए लेबल और पते सुरक्षित हैं। फिर से कोशिश करें या वापस जाएँ।',
 };

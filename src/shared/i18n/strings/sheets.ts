@@ -1,5 +1,4 @@
 const en = {
-  mm: 'mm',
   size: '{{width}} × {{height}} mm',
   perSheet: '{{labels}} per sheet',
   wholePage: '{{paper}} page',
@@ -12,6 +11,15 @@ const en = {
     labels: 'A4 label sheets',
     stickers: 'Small stickers, for a name or a note',
     wholePage: 'One label a page',
+  },
+  offset: {
+    x: 'X offset',
+    y: 'Y offset',
+    left: 'Moves print {{mm}} mm left',
+    right: 'Moves print {{mm}} mm right',
+    up: 'Moves print {{mm}} mm up',
+    down: 'Moves print {{mm}} mm down',
+    none: {x: 'No move left or right', y: 'No move up or down'},
   },
   aligned: 'Aligned',
   notAligned: 'Not aligned',
@@ -27,7 +35,6 @@ const en = {
 };
 
 const hi: typeof en = {
-  mm: 'mm',
   size: '{{width}} × {{height}} mm',
   perSheet: '{{labels}} लेबल की शीट',
   wholePage: '{{paper}} पेज',
@@ -40,6 +47,15 @@ const hi: typeof en = {
     labels: 'A4 लेबल शीट',
     stickers: 'छोटे स्टिकर, नाम या नोट के लिए',
     wholePage: 'एक पेज पर एक लेबल',
+  },
+  offset: {
+    x: 'दाएँ-बाएँ (X)',
+    y: 'ऊपर-नीचे (Y)',
+    left: 'छपाई {{mm}} mm बाएँ',
+    right: 'छपाई {{mm}} mm दाएँ',
+    up: 'छपाई {{mm}} mm ऊपर',
+    down: 'छपाई {{mm}} mm नीचे',
+    none: {x: 'दाएँ-बाएँ कोई बदलाव नहीं', y: 'ऊपर-नीचे कोई बदलाव नहीं'},
   },
   aligned: 'अलाइन है',
   notAligned: 'अलाइन नहीं',
