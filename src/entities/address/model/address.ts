@@ -26,16 +26,18 @@ export interface GeoPoint {
   lng: number;
 }
 
+export const ADDRESS_FIELDS = [
+  'name',
+  'line1',
+  'line2',
+  'city',
+  'state',
+  'pin',
+  'phone',
+] as const;
+
 /** The written parts of an address. A part that is not known is empty. */
-export interface AddressText {
-  name: string;
-  line1: string;
-  line2: string;
-  city: string;
-  state: string;
-  pin: string;
-  phone: string;
-}
+export type AddressText = Record<(typeof ADDRESS_FIELDS)[number], string>;
 
 export interface Address extends AddressText, Partial<GeoPoint> {
   doubts: Doubt[];

@@ -1,5 +1,6 @@
 import {joinFilled} from '@/shared/lib/format';
 import type {AddressText} from './address';
+import type {PinRef} from './pinDirectory';
 
 /** What a list calls an address: its name, or failing that its first words. */
 export function addressTitle({
@@ -26,4 +27,14 @@ export function addressLine({
   pin,
 }: AddressText): string {
   return joinFilled([joinFilled([line1, line2, city, state], ', '), pin], ' ');
+}
+
+/** "Pune, Maharashtra". Empty for a PIN that is not in the directory. */
+export function pinPlace(record: PinRef | undefined): string {
+  return record ? `${record.place}, ${record.state}` : '';
+}
+
+/** What a search looks through. It starts with the title, so it also sorts by it. */
+export function addressSearchText(address: AddressText): string {
+  return `${addressTitle(address)} ${address.phone} ${addressLine(address)}`;
 }

@@ -1,0 +1,87 @@
+import {searchable} from '@/shared/lib/search';
+import type {Address, AddressText, Doubt} from '../address';
+import {checkAddress} from '../checkAddress';
+import type {PinDirectory} from '../pinDirectory';
+import {splitAddress} from '../split/splitAddress';
+
+type PlaceField = 'city' | 'state';
+
+/** An address that the seller is editing. */
+export interface AddressDraft {
+  original: Address;
+  fields: AddressText;
+  /** The fields that were typed in, or picked from their candidates. */
+  edited: (keyof AddressText)[];
+  /** The city or state that came from the directory, and so follows the PIN. */
+  filledByPin: PlaceField[];
+  /** A confirmation holds only for the value and the reason that it was given for. */
+  confirmed: {doubt: Doubt; value: string}[];
+}
+
+const PLACE_FIELDS: PlaceField[] = ['city', 'state'];
+
+function placeMissingFrom(message: string, address: Address): PlaceField[] {
+  const unaided = splitAddress(message, {find: () => undefined});
+  return PLACE_FIELDS.filter(
+    field =>
+      unaided.kind === 'address' &&
+      unaided.address[field] === '' &&
+      !searchable(message).includes(searchable(address[field])),
+  );
+}
+
+export function startDraft(original: Address, message = ''): AddressDraft {
+  const {doubts, lat, lng, ...fields} = original;
+  const filledByPin = placeMissingFrom(message, original);
+  return {original, fields, edited: [], filledByPin, confirmed: []};
+}
+
+/** What was written stays, so that a mistyped PIN shows up as a doubt. */
+function withPlaceOfPin(draft: AddressDraft, pins: PinDirectory): AddressDraft {
+  const filledByPin = PLACE_FIELDS.filter(
+    field =>
+      draft.filledByPin.includes(field) || draft.fields[field].trim() === '',
+  );
+  const fields = {...draft.fields};
+  filledByPin.forEach(field => (fields[field] = ''));
+  const completed = checkAddress(fields, pins);
+  filledByPin.forEach(field => (fields[field] = completed[field]));
+  return {...draft, fields, filledByPin};
+}
+
+export function withField(
+  draft: AddressDraft,
+  field: keyof AddressText,
+  text: string,
+  pins: PinDirectory,
+): AddressDraft {
+  const next = {
+    ...draft,
+    fields: {...draft.fields, [field]: text},
+    edited: [...new Set([...draft.edited, field])],
+    filledByPin: draft.filledByPin.filter(filled => filled !== field),
+  };
+  return field === 'pin' ? withPlaceOfPin(next, pins) : next;
+}
+
+/** Lets the PIN overrule the city and state that were written. */
+export function withPlaceReplaced(
+  draft: AddressDraft,
+  pins: PinDirectory,
+): AddressDraft {
+  return withField(
+    {...draft, filledByPin: PLACE_FIELDS},
+    'pin',
+    draft.fields.pin,
+    pins,
+  );
+}
+
+export function withConfirmed(draft: AddressDraft, doubt: Doubt): AddressDraft {
+  const value = draft.fields[doubt.field];
+  return {...draft, confirmed: [...draft.confirmed, {doubt, value}]};
+}
+
+export function hasEdits({edited, confirmed}: AddressDraft): boolean {
+  return edited.length + confirmed.length > 0;
+}
