@@ -1,0 +1,28 @@
+import {useTranslation} from 'react-i18next';
+import {labelTitle} from '@/entities/label/model/describeLabel';
+import type {QueueRow} from '@/entities/queue/model/queueRow';
+import {useQueue} from '@/entities/queue/model/useQueue';
+import {useConfirmedDelete} from '@/shared/storage/useConfirmedDelete';
+
+/** Asks first, and tells whether the rows were deleted. */
+export function useDeleteRows(): (
+  rows: readonly QueueRow[],
+) => Promise<boolean> {
+  const {t} = useTranslation();
+  const queue = useQueue();
+  const confirmedDelete = useConfirmedDelete();
+
+  return async rows => {
+    const count = rows.length;
+    const warning = {
+      title: t('queue.deleteTitle', {count}),
+      message: t('queue.deleteMessage', {
+        count,
+        name: rows[0] && labelTitle(rows[0].label),
+      }),
+    };
+    return confirmedDelete(warning, () =>
+      queue.remove(rows.map(row => row.id)),
+    );
+  };
+}
