@@ -1,0 +1,82 @@
+import {hasDoubts} from '@/entities/label/model/describeLabel';
+import type {LabelOptions} from '@/entities/label/model/label';
+import {addressTexts} from '@/entities/label/model/labelKit';
+import type {
+  LabelWarning,
+  WarnedLabel,
+} from '@/entities/label/model/labelWarning';
+import type {QueueRow} from '@/entities/queue/model/queueRow';
+import {isStickerStock, type PrintPlan} from './printPlan';
+
+const ROW_CONCERNS = [
+  'doubts',
+  'overflow',
+  'missing-glyph',
+  'qr-left-out',
+] as const;
+
+/** Something to look at before printing, and where it is mended. */
+export type Concern =
+  | {kind: (typeof ROW_CONCERNS)[number]; rows: QueueRow[]}
+  | {kind: 'no-from' | 'from-shortened' | 'from-glyph'; screen: 'FromAddress'}
+  | {kind: 'no-shop-location'; screen: 'ShopLocation'};
+
+export function lacksShopLocation(
+  {labels}: PrintPlan,
+  {qrMode, shopLocation}: LabelOptions,
+): boolean {
+  return (
+    qrMode === 'shop' &&
+    !shopLocation &&
+    labels.some(label => label.kind === 'address')
+  );
+}
+
+/** A letter missing from the From address is missing on every label, but is mended once. */
+function concernKindOf(
+  warning: LabelWarning,
+  {from}: LabelOptions,
+): Concern['kind'] {
+  const fromText = from ? addressTexts(from).join() : '';
+  const isInFrom =
+    warning.kind === 'missing-glyph' &&
+    warning.letters.every(letter => fromText.includes(letter));
+  return isInFrom ? 'from-glyph' : warning.kind;
+}
+
+export function findConcerns(
+  plan: PrintPlan,
+  warned: WarnedLabel[],
+  options: LabelOptions,
+): Concern[] {
+  function rowsWith(kind: Concern['kind']): QueueRow[] {
+    const rows =
+      kind === 'doubts'
+        ? plan.labelRows.filter(row => hasDoubts(row.label))
+        : warned
+            .filter(({warnings}) =>
+              warnings.some(
+                warning => concernKindOf(warning, options) === kind,
+              ),
+            )
+            .flatMap(({index}) => plan.labelRows[index] ?? []);
+    return [...new Set(rows)];
+  }
+
+  const concerns: Concern[] = ROW_CONCERNS.map(kind => ({
+    kind,
+    rows: rowsWith(kind),
+  })).filter(({rows}) => rows.length > 0);
+  for (const kind of ['from-shortened', 'from-glyph'] as const) {
+    if (rowsWith(kind).length > 0) {
+      concerns.push({kind, screen: 'FromAddress'});
+    }
+  }
+  if (!options.from && !isStickerStock(plan)) {
+    concerns.push({kind: 'no-from', screen: 'FromAddress'});
+  }
+  if (lacksShopLocation(plan, options)) {
+    concerns.push({kind: 'no-shop-location', screen: 'ShopLocation'});
+  }
+  return concerns;
+}
