@@ -1,5 +1,5 @@
-import type {Correction, PageSize} from '@/entities/sheet/model/sheet';
 import {roundTo} from '@/entities/sheet/model/millimetres';
+import type {Correction, PageSize} from '@/entities/sheet/model/sheet';
 import {
   ACROSS,
   DOWN,
