@@ -43,6 +43,10 @@
         overflow: clip;
         background: #2b3a8f;
       }
+      /* A phone grows a multiline input by itself. */
+      #phone textarea {
+        field-sizing: content;
+      }
       #phone > p {
         margin: auto;
         padding: 32px;

@@ -1,5 +1,5 @@
-import {createRoot} from 'react-dom/client';
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {createRoot} from 'react-dom/client';
 import {App} from '@/app/App';
 import {bundledPinDirectory} from '@/entities/address/model/bundledPinDirectory';
 import {createRepository} from '@/platform/repository';
