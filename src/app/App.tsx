@@ -56,7 +56,7 @@ export function App({device, pins}: Props): ReactNode {
 function Launching(): ReactNode {
   return (
     <View aria-busy style={styles.launching}>
-      <ParcelPicture width={128} />
+      <ParcelPicture width={111} />
     </View>
   );
 }

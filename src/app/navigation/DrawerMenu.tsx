@@ -1,11 +1,11 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {
   useDrawerStatus,
   type DrawerContentComponentProps,
 } from '@react-navigation/drawer';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useColors} from '@/shared/theme/ColorsProvider';
 import {GAP, GUTTER, RADIUS} from '@/shared/theme/metrics';
 import {Icon, type IconName} from '@/shared/ui/Icon';

@@ -17,6 +17,7 @@ import {ScanScreen} from '@/features/scan/ui/ScanScreen';
 import {FromAddressScreen} from '@/features/settings/ui/FromAddressScreen';
 import {LabelTextScreen} from '@/features/settings/ui/LabelTextScreen';
 import {ShopLocationScreen} from '@/features/settings/ui/ShopLocationScreen';
+import {AttachLocationScreen} from '@/features/share/ui/AttachLocationScreen';
 import {SheetEditorScreen} from '@/features/sheet-editor/ui/SheetEditorScreen';
 import {HomeDrawer} from './HomeDrawer';
 import type {StackRoutes} from './routes';
@@ -34,6 +35,10 @@ export function FlowStack(): ReactNode {
       <Stack.Screen name="Paste" getComponent={() => PasteScreen} />
       <Stack.Screen name="Review" getComponent={() => ReviewScreen} />
       <Stack.Screen name="Scan" getComponent={() => ScanScreen} />
+      <Stack.Screen
+        name="AttachLocation"
+        getComponent={() => AttachLocationScreen}
+      />
       <Stack.Screen name="Import" getComponent={() => ImportScreen} />
       <Stack.Screen name="Contacts" getComponent={() => ContactsScreen} />
       <Stack.Screen

@@ -10,21 +10,25 @@ export type DrawerRoutes = Record<
 export type StackRoutes = {
   Home: NavigatorScreenParams<DrawerRoutes> | undefined;
   Paste:
-    | {text: string; source: 'share' | 'scan'}
-    | {scanProblem: 'failed' | 'empty'}
+    | {
+        text?: string;
+        source?: 'share' | 'scan';
+        problem?: 'scan-failed' | 'scan-empty';
+      }
     | undefined;
   Review:
     | {of: 'messages'; texts: string[]}
-    | {of: 'draft'; label: AddressLabel; saveToBook?: boolean}
+    | {of: 'draft'; label: AddressLabel; saveToBook?: boolean; rowId?: string}
     | {of: 'rows'; rowIds: string[]}
     | {of: 'entry'; entryId?: string};
   Scan: {imagePath: string} | undefined;
+  AttachLocation: {text: string};
   Import: undefined;
   Contacts: undefined;
   PickFromBook: undefined;
   Notes: undefined;
   EditItem: {rowId: string};
-  Print: {rowIds: string[]} | undefined;
+  Print: {rowIds: string[]};
   Alignment: {sheetId: string};
   SheetEditor: {sheetId?: string; copyOfId?: string} | undefined;
   FromAddress: undefined;

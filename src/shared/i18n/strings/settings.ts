@@ -1,5 +1,91 @@
-const en = {};
+const en = {
+  labels: 'Your labels',
+  data: 'Your data',
+  notSet: 'Not set yet',
+  noPrinter: 'Receipt printers and label rolls',
+  backupDetail: 'Keep a copy, or move to a new phone',
+  language: 'Language',
+  theme: {title: 'Theme', system: 'As phone', light: 'Light', dark: 'Dark'},
+  from: {
+    title: 'From address and logo',
+    hint: 'Your shop’s name and address print at the foot of each label, except on small stickers.',
+    sampleName: 'Customer’s name',
+    sampleLine: 'House and street, town and PIN code',
+  },
+  logo: {
+    title: 'Your logo',
+    add: 'Add a logo',
+    hint: 'A PNG or JPG from your gallery',
+    change: 'Tap to change it',
+    reading: 'Reading the picture…',
+    remove: 'Remove the logo',
+    'not-an-image': 'This picture could not be read. Choose a PNG or JPG.',
+    'too-large': 'This picture is too large. Crop it, or choose a smaller one.',
+  },
+  location: {
+    title: 'Shop location',
+    hint: 'When the map QR is set to Shop, it leads your customers here.',
+    field: 'Maps link or coordinates',
+    how: 'To find it',
+    open: 'Open Google Maps and find your shop.',
+    hold: 'Press and hold the spot until a pin drops.',
+    copy: 'Copy the two numbers that appear, and paste them above.',
+  },
+  text: {
+    title: 'Label text',
+    sample: 'Fragile',
+    size: 'Size, {{min}} to {{max}} pt',
+    position: 'Position',
+    top: 'Top',
+    centre: 'Centre',
+    bottom: 'Bottom',
+    hint: 'This is for rows added as “A name or a note”. Text that is too big for a label shrinks to fit.',
+  },
+};
 
-const hi: typeof en = {};
+const hi: typeof en = {
+  labels: 'आपके लेबल',
+  data: 'आपका डेटा',
+  notSet: 'अभी नहीं भरा',
+  noPrinter: 'रसीद प्रिंटर और लेबल रोल',
+  backupDetail: 'कॉपी रखें, या नए फ़ोन में ले जाएँ',
+  language: 'भाषा',
+  theme: {title: 'थीम', system: 'फ़ोन जैसी', light: 'लाइट', dark: 'डार्क'},
+  from: {
+    title: 'दुकान का पता और लोगो',
+    hint: 'दुकान का नाम और पता हर लेबल के नीचे छपता है। छोटे स्टिकर पर नहीं छपता।',
+    sampleName: 'ग्राहक का नाम',
+    sampleLine: 'मकान और गली, शहर और पिन कोड',
+  },
+  logo: {
+    title: 'आपका लोगो',
+    add: 'लोगो लगाएँ',
+    hint: 'गैलरी से PNG या JPG फ़ोटो',
+    change: 'बदलने के लिए दबाएँ',
+    reading: 'फ़ोटो पढ़ी जा रही है…',
+    remove: 'लोगो हटाएँ',
+    'not-an-image': 'यह फ़ोटो पढ़ी नहीं जा सकी। PNG या JPG चुनें।',
+    'too-large': 'यह फ़ोटो बहुत बड़ी है। इसे क्रॉप करें या छोटी फ़ोटो चुनें।',
+  },
+  location: {
+    title: 'दुकान की लोकेशन',
+    hint: 'मैप QR में “दुकान” चुनने पर वह ग्राहकों को यहाँ ले आएगा।',
+    field: 'मैप लिंक या लोकेशन के नंबर',
+    how: 'लोकेशन ऐसे निकालें',
+    open: 'Google Maps में अपनी दुकान ढूँढें।',
+    hold: 'उस जगह को तब तक दबाए रखें जब तक पिन न लग जाए।',
+    copy: 'जो दो नंबर दिखें, उन्हें कॉपी करके ऊपर पेस्ट करें।',
+  },
+  text: {
+    title: 'लेबल के अक्षर',
+    sample: 'काँच का सामान',
+    size: 'साइज़, {{min}} से {{max}} pt',
+    position: 'जगह',
+    top: 'ऊपर',
+    centre: 'बीच में',
+    bottom: 'नीचे',
+    hint: 'यह “नाम या नोट” वाले लेबल के लिए है। अक्षर लेबल में न समाएँ तो अपने आप छोटे हो जाते हैं।',
+  },
+};
 
 export const settings = {en, hi};
