@@ -1,6 +1,7 @@
 /** Apostrophes, joiners and the nukta, which people write or leave out at will. */
 const OPTIONAL_MARKS = /'|\u200c|\u200d|\u093c/g;
 const PLAIN_WORD = /^[a-z\d]*$/;
+const UNSTEADY_LETTERS = /[aeiouyh ]|(.)(?=\1)/g;
 
 /** The form in which words are compared. */
 export function keyOf(word: string): string {
@@ -8,6 +9,11 @@ export function keyOf(word: string): string {
   return PLAIN_WORD.test(lowerCase)
     ? lowerCase
     : lowerCase.normalize('NFD').replace(OPTIONAL_MARKS, '').replaceAll('ँ', 'ं');
+}
+
+/** The consonants of a name, which "Hydrabad" and "Hyderabad" share. */
+export function soundOf(name: string): string {
+  return keyOf(name).replace(UNSTEADY_LETTERS, '');
 }
 
 /** The keys of a list of single words, written with spaces between them. */

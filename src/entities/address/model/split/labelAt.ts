@@ -2,10 +2,12 @@ import {createLexicon, termsOf, wordSet} from '../lexicon';
 import {LABEL_QUALIFIERS, LABELS, type LabelKind} from '../words/labelWords';
 import {
   endsLine,
+  fillsLine,
   isFree,
   isRun,
   lastOf,
   startsLine,
+  wordBefore,
   wordsWhile,
   type Message,
   type Run,
@@ -18,6 +20,7 @@ import {
   isOpener,
   isProper,
   isSmallTalk,
+  isTalk,
 } from './wordKinds';
 
 export interface FormLabel {
@@ -119,7 +122,6 @@ function isUsedAsLabel(message: Message, {kind, words}: FormLabel): boolean {
   const opensPhrase = startsPhrase(message, words[0]);
   const hasColon = COLON.test(last.after);
   const isMarked = hasColon || (opensPhrase && DASH_OR_ARROW.test(last.after));
-  const fillsLine = startsLine(words[0]) && endsLine(last);
   const asksForName = words.some(word => HEADS.find(word.key) === 'name');
   const isBareNumber =
     next !== undefined &&
@@ -129,31 +131,40 @@ function isUsedAsLabel(message: Message, {kind, words}: FormLabel): boolean {
   switch (kind) {
     case 'name':
     case 'surname':
-    case 'address':
       return true;
+    case 'address':
+      return (
+        words[0].key !== 'add' ||
+        opensPhrase ||
+        !isTalk(wordBefore(message, words))
+      );
     case 'pin':
     case 'phone':
       return (
         hasColon ||
-        fillsLine ||
+        fillsLine(words) ||
         isLongNumberAt(message, last.index + 1) ||
         (isMarked && !isNumber(next))
       );
     case 'to':
       return isMarked || startsLine(words[0]);
     case 'from':
-      return isMarked || fillsLine || (startsLine(words[0]) && isProper(next));
+      return (
+        isMarked ||
+        fillsLine(words) ||
+        ((startsLine(words[0]) || words[0].text === 'From') && isProper(next))
+      );
     case 'printed':
       return isMarked || asksForName;
     case 'other':
       return (isMarked || asksForName) && opensPhrase;
     case 'landmark':
-      return isMarked || fillsLine || isOpener(next);
+      return isMarked || fillsLine(words) || isOpener(next);
     case 'part':
       return isMarked && opensPhrase && !isBareNumber;
     case 'city':
     case 'state':
-      return (isMarked || fillsLine) && !isBareNumber;
+      return (isMarked || fillsLine(words)) && !isBareNumber;
   }
 }
 

@@ -93,6 +93,10 @@ export function endsLine(word: Word): boolean {
   return word.after.includes('\n');
 }
 
+export function fillsLine(run: Run): boolean {
+  return startsLine(run[0]) && endsLine(lastOf(run));
+}
+
 export function take(words: Word[], role: Role): void {
   for (const word of words) {
     word.role = role;

@@ -1,11 +1,6 @@
-import {wordSet} from '../lexicon';
-import {
-  SENDING_WORDS,
-  WORDS_AFTER_NAME,
-  WORDS_BEFORE_NAME,
-} from '../words/nameWords';
 import {
   endsLine,
+  fillsLine,
   isFree,
   lastOf,
   runsOf,
@@ -24,61 +19,20 @@ import {
   type NameShape,
 } from './nameShape';
 import {
-  areParted,
-  isTitle,
-  looksLikeAddress,
-  namesStreet,
-  textOf,
-} from './phrases';
-import {isNumber, isProper, isSmallTalk} from './wordKinds';
+  isBeforePhone,
+  isIntroduced,
+  isMarkedAsPerson,
+  isSelfIntroduced,
+} from './nameSigns';
+import {areParted, isTitle, looksLikeAddress, namesStreet} from './phrases';
+import {isNumber, isProper, isSmallTalk, isTalk} from './wordKinds';
 
-const BEFORE_NAME = wordSet(WORDS_BEFORE_NAME);
-const AFTER_NAME = wordSet(WORDS_AFTER_NAME);
-const SENDING = wordSet(SENDING_WORDS);
-/** As far back as "send" is in "send the two blue ones to". */
-const VERB_REACH = 6;
-const SELF_INTRODUCTION = /\b(?:this is|i am|i'?m|myself)$/i;
+const LOWER_CASE = /^[a-z]/;
+/** "Jai Prakash" is a man, and "Jai Bhole" is a greeting. */
+const MAY_BE_GREETING = /^(?:ja[iy]|om|hare|shubh|जय|ॐ|ओम|शुभ)$/;
 
 function clearIf(isClear: boolean, shape: NameShape): NameShape {
   return {...shape, isClear: shape.isClear && isClear};
-}
-
-function fillsLine(words: Run): boolean {
-  return startsLine(words[0]) && endsLine(lastOf(words));
-}
-
-function isBeforePhone(message: Message, words: Run): boolean {
-  const next = wordAfter(message, words);
-  return (
-    !endsLine(lastOf(words)) &&
-    (next?.role === 'phone' || next?.label === 'phone')
-  );
-}
-
-function isSentTo({words}: Message, [{index}]: Run): boolean {
-  const before = words.slice(Math.max(0, index - VERB_REACH), index);
-  const last = before.at(-1);
-  return (
-    (last?.key === 'to' || last?.key === 'for') &&
-    (last.role === 'label' || before.some(word => SENDING.has(word.key)))
-  );
-}
-
-function isIntroduced(message: Message, words: Run): boolean {
-  const next = wordAfter(message, words);
-  return (
-    isSentTo(message, words) ||
-    BEFORE_NAME.has(wordBefore(message, words)?.key ?? '') ||
-    (next?.before === ' ' && AFTER_NAME.has(next.key))
-  );
-}
-
-function isSelfIntroduced(message: Message, words: Run): boolean {
-  const {index} = words[0];
-  const before = textOf(message.words.slice(Math.max(0, index - 2), index));
-  return (
-    SELF_INTRODUCTION.test(before) || wordAfter(message, words)?.key === 'here'
-  );
 }
 
 /** After "Name:", even "A2Z Mobile Point" and a surname like Nagar are names. */
@@ -128,7 +82,9 @@ export function labelledNames(message: Message, phrases: Run[]): NameShape[] {
 
 /** Names in the middle of talk. Only "send to Ravi Kumar" and its like are clear. */
 export function namesInTalk(message: Message): NameShape[] {
-  const asides = message.words.filter(word => word.role === 'aside');
+  const asides = message.words.filter(
+    word => word.role === 'aside' && word.key !== 'from',
+  );
   return runsOf(asides, areParted).flatMap(aside => {
     const shape = nameShapeOf(aside);
     if (!shape?.isClear) {
@@ -146,23 +102,27 @@ export function namesInTalk(message: Message): NameShape[] {
 function isSetApart(message: Message, words: Run): boolean {
   const {label, index} = words[0];
   const opensOneLiner = index === 0 && !message.words.slice(1).some(startsLine);
+  const closesLine =
+    endsLine(lastOf(words)) && (label !== 'address' || fillsLine(words));
+  // "Sunita, please send it to…" speaks to the seller.
+  const next = wordAfter(message, words);
+  const isSpokenTo = next?.role === 'dropped' && isTalk(next);
   return (
-    opensOneLiner ||
-    (endsLine(lastOf(words)) && (label !== 'address' || fillsLine(words))) ||
-    isIntroduced(message, words) ||
-    isBeforePhone(message, words) ||
-    isRelationAt(message.words, lastOf(words).index + 1)
+    ((opensOneLiner || closesLine) && !isSpokenTo) ||
+    isMarkedAsPerson(message, words)
   );
 }
 
 /** Under a person's full name, another name is most likely a house's or a firm's. */
-function mayRival(first: NameShape, {words}: NameShape): boolean {
-  const isPerson = first.words.length > 1 && !isShop(first.words);
-  const signs = [words.length > 1, fillsLine(words)];
-  const isLikely = isPerson ? signs.every(Boolean) : signs.includes(true);
+function mayRival(message: Message, first: Run, other: Run): boolean {
+  if (isTitle(other[0]) || isMarkedAsPerson(message, other)) {
+    return !isShop(other);
+  }
+  const isPerson =
+    first.length > 1 && !isShop(first) && !MAY_BE_GREETING.test(first[0].key);
+  const signs = [other.length > 1, fillsLine(other)];
   return (
-    words[0].label === 'to' ||
-    (!isShop(words) && (isLikely || isTitle(words[0])))
+    !isShop(other) && (isPerson ? signs.every(Boolean) : signs.includes(true))
   );
 }
 
@@ -179,9 +139,8 @@ export function openingNames(message: Message, phrases: Run[]): NameShape[] {
     phrase => phrase[0].index < first.words[0].index && isRelationAt(phrase, 0),
   );
   const isFirm = first.words.length > 1 || isSetApart(message, first.words);
-  const wholePhrases = new Set(opening.map(lastOf));
-  const rivals = later.filter(
-    shape => wholePhrases.has(lastOf(shape.words)) && mayRival(first, shape),
+  const rivals = later.filter(({words}) =>
+    mayRival(message, first.words, words),
   );
   return [clearIf(isFirm && !followsRelation, first), ...rivals];
 }
@@ -194,6 +153,9 @@ export function closingNames(message: Message, phrases: Run[]): NameShape[] {
   const below = phrases.filter(
     phrase => phrase[0].index > (place?.index ?? Infinity),
   );
+  const hasCapitals = message.words.some(
+    word => word.role === 'place' && !LOWER_CASE.test(word.text),
+  );
   return below.flatMap(phrase => {
     const shape = nameShapeOf(
       phrase[0].key === 'for' ? phrase.slice(1) : phrase,
@@ -204,6 +166,19 @@ export function closingNames(message: Message, phrases: Run[]): NameShape[] {
     const isAmongLines =
       isFree(wordBefore(message, phrase)) && isFree(wordAfter(message, phrase));
     const isFirm = shape.words.length > 1 || isBeforePhone(message, phrase);
-    return clearIf(isFirm && !isAmongLines, shape);
+    // Someone who gives the town a capital gives their own name one too.
+    const isOffhand = LOWER_CASE.test(shape.words[0].text) && hasCapitals;
+    return clearIf(isFirm && !isAmongLines && !isOffhand, shape);
   });
+}
+
+/** Lines anywhere that read as a full name. Inside an address, one may be a house's. */
+export function namesAmongLines(phrases: Run[]): NameShape[] {
+  return phrases
+    .filter(
+      phrase =>
+        phrase.length > 1 && fillsLine(phrase) && phrase.every(isProper),
+    )
+    .flatMap(phrase => nameShapeOf(phrase) ?? [])
+    .map(shape => clearIf(false, shape));
 }

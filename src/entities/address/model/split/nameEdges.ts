@@ -17,6 +17,8 @@ import {
 } from './nameShape';
 import {isTalk} from './wordKinds';
 
+const NO_MARK = /^(?: {1,2}|-)$/;
+
 function isOfAddress({words}: Message, word: Word): boolean {
   return isFree(word)
     ? !isRelationAt(words, word.index)
@@ -29,10 +31,12 @@ function mayHoldStrayWord(
   name: Run,
   isPlace: PlaceTest,
 ): boolean {
-  const previous =
-    name[0].before === ' ' ? wordBefore(message, name) : undefined;
-  const next =
-    lastOf(name).after === ' ' ? wordAfter(message, name) : undefined;
+  const previous = NO_MARK.test(name[0].before)
+    ? wordBefore(message, name)
+    : undefined;
+  const next = NO_MARK.test(lastOf(name).after)
+    ? wordAfter(message, name)
+    : undefined;
   const touchesAddress = [previous, next].some(
     word => word && isOfAddress(message, word),
   );
@@ -62,6 +66,15 @@ function mayEndInFalseInitial(name: Run, next?: Word): boolean {
   return last.text === 'h' || (last.key === 'm' && next?.role === 'phone');
 }
 
+/** If nothing else is left for the address lines, the name may be or hold the locality. */
+function mayBeWholeAddress({words}: Message, name: Run): boolean {
+  return (
+    name[0].label !== 'name' &&
+    fullWordCount(name) !== USUAL_NAME_WORDS &&
+    !words.some(isFree)
+  );
+}
+
 /** Whether a name may truly start or end at another word than it seems to. */
 export function hasUnclearEdge(
   message: Message,
@@ -72,6 +85,7 @@ export function hasUnclearEdge(
   return (
     mayHoldStrayWord(message, name, isPlace) ||
     mayEndInFalseInitial(name, next) ||
+    mayBeWholeAddress(message, name) ||
     (next !== undefined && mayGoOn(name, next))
   );
 }

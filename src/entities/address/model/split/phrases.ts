@@ -18,7 +18,8 @@ import {
 } from './wordKinds';
 
 /** Marks that always end a phrase. */
-export const SEPARATOR = /[\n\t,;|।॥!?>]|\.\.|--|\/\/|__|^[*~_]$| [*~_] /;
+export const SEPARATOR =
+  /[\n\t,;|।॥!?>]|\.\.|--|\/\/|__|^[*~_]$|^ {3,}$| [*~_] /;
 /** Marks that end a phrase unless they follow a word like "Sector" or "Dr". */
 const PAUSE = /[:=()[\]{}"]|[-/] | [-/]/;
 const BRACKET = /[()[\]{}]/;

@@ -43,11 +43,25 @@ const DIGIT = /\d/;
 /** As in "hiiii" and "pleaseee". */
 const DRAWN_OUT = /([a-z])\1{2,}/g;
 
+/** A shorter stem would catch names, such as Hans. */
+const STEM_AND_ENDING = /^([a-z]{4,}?)(?:s|es|d|ed|ing|ly)$/;
+
+/** "Comes" and "opening" are as ordinary as "come" and "open". */
+function isInflected(key: string): boolean {
+  const stem = STEM_AND_ENDING.exec(key)?.[1];
+  const kind = stem && (KINDS.get(stem) ?? KINDS.get(`${stem}e`));
+  return kind === 'talk' || kind === 'everyday';
+}
+
 export function kindOf(key: string): WordKind {
   if (DIGIT.test(key)) {
     return 'number';
   }
-  return KINDS.get(key) ?? KINDS.get(key.replace(DRAWN_OUT, '$1')) ?? 'proper';
+  return (
+    KINDS.get(key) ??
+    KINDS.get(key.replace(DRAWN_OUT, '$1')) ??
+    (isInflected(key) ? 'everyday' : 'proper')
+  );
 }
 
 function isOneOf(...kinds: WordKind[]): (word?: Kinded) => boolean {

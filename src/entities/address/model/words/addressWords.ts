@@ -57,6 +57,7 @@ export const AREA_WORDS = `
   தெரு சாலை ரோடு நகர் காலனி இல்லம் கோவில் அருகில் వీధి రోడ్ రోడ్డు నగర్ కాలనీ నిలయం దగ్గర
   ರಸ್ತೆ ಬೀದಿ ನಗರ ಬಡಾವಣೆ ನಿಲಯ ಹತ್ತಿರ വീട് ഹൗസ് ഭവൻ നിവാസ് റോഡ് നഗർ സമീപം
   রোড সরণি লেন পাড়া নগর কলোনি বাজার સોસાયટી રોડ શેરી નગર પાર્ક પાસે ਰੋਡ ਨਗਰ ਕਲੋਨੀ ରୋଡ ନଗର ସାହି
+  department dept faculty section branch hall lab canteen library mess
 `;
 
 /** Endings that make a word a place, and that people's names do not have. */

@@ -38,13 +38,25 @@ export const EVERYDAY_WORDS = `
   wholesale retail bulk dealer reseller giveaway winner contest review feedback website app chat
   group channel profile account notification missed encrypted tap learn search typing cart
   checkout summary subtotal method mode standard estimated arriving proceed continue submit apply
-  manager principal director officer secretary incharge department dept admin staff
+  manager principal director officer secretary incharge admin staff
   do co set royal golden silver referred recommended suggested
   advocate consultant physician surgeon designer architect engineer accountant chartered executive
   founder ceo chairman partner sales marketing interior mbbs bds bams llb mba phd com
   volte lte jio airtel delhivery dtdc ekart bluedart xpress xpressbees shiprocket shadowfax ecom surface
   registered undelivered
   receiver recipient returns
+  google show stuff feel found bring brought carry hold move turn enter visit meet talk
+  speak text ping knock follow lose lost fix enjoy wish worry hurry bother mind matter happen
+  seem sound believe understand forget remind allow avoid include finish complete seal fold
+  delay break broke broken fit wear wore went gone took knew thought felt kept met
+  quite rather almost nearly probably definitely totally finally usually sometimes somewhere anywhere
+  nowhere everywhere meanwhile anyway anyways though either neither whole entire tiny huge bad worse
+  worst easy hard difficult slow tight loose empty alone sick asleep awake outside upstairs downstairs
+  class exam lunch dinner breakfast meeting shift duty salary rain network signal battery
+  kid child children roommate landlord colleague boss niece nephew grandmother grandfather
+  doorbell lift stairs lock key secret gorgeous adorable stunning fantastic superb
+  mob arre yaar dob
+  rs inr amt value
 `;
 
 /** What people order. With a number, these are an order and not a house. */

@@ -10,7 +10,7 @@ export const TITLES = `
 /** What follows one of these is a relative or a host, and goes to the address lines. */
 export const RELATIONS = `
   s o, d o, w o, c o, h o, r o, son of, daughter of, wife of, care of, father, fathers, husband, husbands
-  attn, kind attn, prop, proprietor, pita, pati
+  attn, kind attn, prop, proprietor, pita, pati, patni, putra, putri, suputra, suputri
   पुत्र, पुत्री, सुपुत्र, सुपुत्री, पत्नी, पिता, पति, आत्मज, द्वारा, मार्फत, केयर ऑफ
 `;
 
@@ -23,6 +23,10 @@ export const SHOP_WORDS = `
   studio salon parlour motors automobiles industries works exports solutions services technologies
   associates brothers bros sons company co corporation ltd limited llp bhandar point gallery designs
   स्टोर स्टोर्स ट्रेडर्स भंडार एजेंसी एंटरप्राइजेज ज्वेलर्स वस्त्रालय मेडिकल संस ब्रदर्स
+  cafe kitchen bakes caterers crafts arts decor couture prints organics naturals academy classes nursery
+  travels labs distributors suppliers printers publishers chemist chemists optics dairy mills jewels
+  jewellery cosmetics apparels clothing bookstore bookshop florist telecom mobiles computers systems
+  trust foundation
 `;
 
 /** "Send it to my sister Asha Rao", "this is Asha Rao". */

@@ -16,5 +16,5 @@ export const AMOUNT_WORDS = `
 
 /** Words that may stand between such a word and its number. */
 export const LINKING_WORDS = `
-  no number num id code ref is was of rs inr amount from on by via done hai नं नंबर संख्या आईडी
+  no number num id code ref is was of rs inr amount from on by via done ending hai नं नंबर संख्या आईडी
 `;

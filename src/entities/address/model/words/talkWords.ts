@@ -34,7 +34,7 @@ export const TALK_WORDS = `
   दीजिए दीजिये दीजिएगा दिया दिए लिखें लिखो लिख भरें भरकर बताएं बताओ बता बताइए चाहिए मिलेगा आएगा जाएगा होगा
   है हैं हूं था थी रहा रही रहे मेरा मेरी मेरे मुझे मैं मैंने हम हमारा हमें आप आपका आपको अपना यह ये यही यहां इस इसे इसी
   क्या कब कैसे कितना कितने नहीं हां ठीक अच्छा जल्दी अभी आज पहले बाद लेकिन सिर्फ जरूर गलत सही पते
-  पार्सल ऑर्डर आर्डर पेमेंट भुगतान पैसे रुपये रुपए डिलीवरी कूरियर कॉल सामान जानकारी विवरण पाठवा आहे माझा
+  सीओडी पार्सल ऑर्डर आर्डर पेमेंट भुगतान पैसे रुपये रुपए डिलीवरी कूरियर कॉल सामान जानकारी विवरण पाठवा आहे माझा
   contact thankq thanq tnx thks plss pleasee okey okk sending sends sendme dispatching delivering
   requesting request requested advise suggest prefer preferred preferably expecting expected expect
   getting going giving taking looking asking wondering trying hoping leaving travelling wanna gonna
@@ -51,6 +51,8 @@ export const TALK_WORDS = `
   nomoshkar namaskaar salaam adaab nandri nanni dhonnobad namah namaha नमः
   வணக்கம் நன்றி அனுப்புங்க అండి నమస్తే నమస్కారం ధన్యవాదాలు పంపండి ನಮಸ್ಕಾರ ಧನ್ಯವಾದ ಕಳುಹಿಸಿ നമസ്കാരം നന്ദി
   নমস্কার ধন্যবাদ পাঠিয়ে પાર્સલ નમસ્તે આભાર મોકલો ਧੰਨਵਾਦ ਭੇਜ ନମସ୍କାର ଧନ୍ୟବାଦ
+  omg yay lol haha hehe wow idk ikr tbh umm ohh ohk okies yup yess nope heya hiya hola cuz coz bcoz
+  tho ty pfa pfb nvm thankful grateful appreciate apologies
 `;
 
 /** Talk that is made of words which, one by one, could be a name or a place. */

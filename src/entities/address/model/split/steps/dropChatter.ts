@@ -1,6 +1,7 @@
 import {CITIES} from '../../cities';
 import {STATES} from '../../states';
 import type {LabelKind} from '../../words/labelWords';
+import {bodyOf, isAfterEnd, isInside, leadsInto, type Body} from '../body';
 import {
   endsLine,
   isFree,
@@ -14,13 +15,13 @@ import {
 } from '../message';
 import {freePhrases, looksLikeAddress, namesStreet, textOf} from '../phrases';
 import {talkIn} from '../talkIn';
-import {isAddressWord, isNumber, isProper, isSmallTalk} from '../wordKinds';
-
-/** From the first word that is plainly address to the last. */
-interface Body {
-  first: number;
-  last: number;
-}
+import {
+  isAddressWord,
+  isNumber,
+  isOpener,
+  isProper,
+  isSmallTalk,
+} from '../wordKinds';
 
 const ANSWER_LABELS: LabelKind[] = [
   'name',
@@ -29,6 +30,8 @@ const ANSWER_LABELS: LabelKind[] = [
   'part',
   'landmark',
 ];
+const FROM_OR_TO = /^(?:from|to)$/;
+const FLAT_NUMBER = /^[a-z]-?\d+$/i;
 const NUMBER_WORD = /^(?:no|num|number|नंबर)$/;
 
 /** Drops the stretches of talk in a phrase, and returns the pieces that remain. */
@@ -38,27 +41,28 @@ function dropTalk(message: Message, phrase: Run): Run[] {
   return talk.length > 0 ? runsOf(phrase.filter(isFree)) : [];
 }
 
-function bodyOf(message: Message, remains: Run[]): Body {
-  const inTalk = new Set(remains.map(piece => piece[0]));
-  const indexes = freePhrases(message)
-    .filter(phrase =>
-      inTalk.has(phrase[0]) ? namesStreet(phrase) : looksLikeAddress(phrase),
-    )
-    .flat()
-    .concat(
-      message.words.filter(word => word.role === 'pin' && word.label !== 'pin'),
-    )
-    .map(word => word.index)
-    .sort((a, b) => a - b);
-  return {first: indexes[0] ?? Infinity, last: indexes.at(-1) ?? -Infinity};
+/** "Near the tank", "Sai Residency" and "B-302", but not "the hostel closes". */
+function givesDirections(piece: Run): boolean {
+  const signs = [
+    namesStreet(piece),
+    piece.some(isOpener),
+    lastOf(piece).kind === 'area',
+  ];
+  return signs.filter(Boolean).length > 1 || FLAT_NUMBER.test(textOf(piece));
 }
 
-function isInside({first, last}: Body, [word]: Run): boolean {
-  return word.index >= first && word.index <= last;
-}
-
-function leadsInto({first}: Body, words: Run): boolean {
-  return lastOf(words).index + 1 === first;
+/** A town or a state, unless it is named in passing: "how many days from Jaipur?". */
+function isPlace(message: Message, piece: Run, {pin}: Body): boolean {
+  const text = textOf(piece);
+  const isInPassing =
+    Number.isFinite(pin) &&
+    FROM_OR_TO.test(wordBefore(message, piece)?.key ?? '') &&
+    endsLine(lastOf(piece));
+  return (
+    piece.some(isProper) &&
+    !isInPassing &&
+    (CITIES.find(text) ?? STATES.find(text)) !== undefined
+  );
 }
 
 /** Numbers and plain words such as "first floor" are address by what stands around them. */
@@ -91,16 +95,30 @@ function isAddressPiece(message: Message, piece: Run, body: Body): boolean {
   ) {
     return true;
   }
-  const text = textOf(piece);
-  const isPlace =
-    piece.some(isProper) &&
-    (CITIES.find(text) ?? STATES.find(text)) !== undefined;
+  if (isPlace(message, piece, body)) {
+    return true;
+  }
+  if (isAfterEnd(body, piece)) {
+    return givesDirections(piece);
+  }
   const isParticular = piece.some(word => isProper(word) || isNumber(word));
   return (
     namesStreet(piece) ||
     isHouseOrArea(message, piece, body) ||
-    isPlace ||
     (isParticular && isInside(body, piece))
+  );
+}
+
+/** Below the address, unknown words among ordinary ones are talk that no list holds. */
+function isAfterthought(phrase: Run, body: Body): boolean {
+  const ordinary = phrase.filter(
+    word => isSmallTalk(word) && word.kind !== 'filler',
+  );
+  return (
+    isAfterEnd(body, phrase) &&
+    ordinary.length > 1 &&
+    !looksLikeAddress(phrase) &&
+    !phrase.some(isAddressWord)
   );
 }
 
@@ -123,7 +141,11 @@ function isIdle(phrase: Run, body: Body): boolean {
     hasGoods &&
     phrase.some(isNumber) &&
     !(leadsInto(body, phrase) && phrase.some(isProper));
-  return !isAnswer && !isInside(body, phrase) && (isOrder || isEmpty);
+  return (
+    !isAnswer &&
+    !isInside(body, phrase) &&
+    (isOrder || isEmpty || isAfterthought(phrase, body))
+  );
 }
 
 /** Drops greetings and talk. Words that may be address are kept. */

@@ -1,38 +1,125 @@
-import {takeMatches, type Message} from '../message';
+import {createLexicon, termsOf, wordSet} from '../../lexicon';
+import {
+  COD_LINKS,
+  COD_TERMS,
+  REFUSING_WORDS,
+  RUPEE_WORDS,
+  TOTAL_WORDS,
+} from '../../words/codWords';
+import {mentionsOf, type Mention} from '../mentions';
+import {
+  isFree,
+  lastOf,
+  runsOf,
+  startsLine,
+  take,
+  wordAfter,
+  wordBefore,
+  type Message,
+  type Run,
+  type Word,
+} from '../message';
+import {
+  endsPhrase,
+  freePhrases,
+  SEPARATOR,
+  startsPhrase,
+  textOf,
+} from '../phrases';
+import {isNumber, isSmallTalk} from '../wordKinds';
 
-const COD = String.raw`(?:\bc\.?o\.?d(?![a-z])\.?|\b(?:cash|pay) on delivery|सीओडी|कैश [ऑआओ]न डि[लि-ी]+वरी)`;
-const RUPEES = String.raw`(?:₹|rs\b\.?|rs(?=\d)|inr|rupees?|rupaye|रुप[येए]+|रु\.?|/-)`;
-const LINKS = String.raw`(?:[ :=*(-]|amount|amt|order|total|of|for|is|hai|pe|me|karna|kar do|please|pls|राशि|रकम|है|${RUPEES}){0,12}`;
-/** Six plain digits are a PIN unless they are marked as money, and more are a phone. */
-const AMOUNT = String.raw`([1-9]\d?(?:,\d\d)?,\d{3}|[1-9]\d{1,4}|(?<=${RUPEES} ?)[1-9]\d{5})(?:\.00?)?`;
-const NUMBER_GOES_ON = String.raw`\d|[./-]\d| \d{3,5}\b|[a-qt-z]`;
+const COD = createLexicon([[true, termsOf(COD_TERMS)]]);
+const MONEY = wordSet(`${RUPEE_WORDS} ${TOTAL_WORDS}`);
+const LINKS = new Set([...MONEY, ...wordSet(COD_LINKS)]);
+const REFUSALS = wordSet(REFUSING_WORDS);
 
-const MENTION = new RegExp(COD, 'i');
-const COD_THEN_AMOUNT = new RegExp(
-  `${COD}${LINKS}${AMOUNT}(?!${NUMBER_GOES_ON})`,
-  'gi',
-);
-const AMOUNT_THEN_COD = new RegExp(
-  String.raw`(?:^|, |${RUPEES} ?|\b(?=[\d,]{2,9} ?${RUPEES}))${AMOUNT} ?${RUPEES}? ?(?:ka |का )?${COD}`,
-  'gim',
-);
-const REFUSED = new RegExp(
-  String.raw`(?:\bno|\bnot|\bnon|without|n'?t want|bina|बिना)[ -]${COD}|${COD}[ \d₹,/-]{1,12}(?:not|nahi|nhi|mat|नहीं|मत)(?![a-z])`,
-  'i',
-);
+/** Six plain digits are a PIN unless they are marked as money. */
+const PLAIN_AMOUNT = /^[1-9](?:\d{1,4}|\d?(?:,\d\d)?,\d{3})(?:\.00?)?$/;
+const MARKED_AMOUNT = /^[1-9]\d{5}$/;
+const INSIDE_NUMBER = /^[,./+-]$/;
+const MONEY_SIGN = /₹|\/-/;
+/** As far as the amount is in "COD amount to be Rs 1450". */
+const MOST_LINKS = 4;
+/** Each is compared with every amount, so a page of them must not slow the split. */
+const MOST_MENTIONS = 4;
 
-/** The cash-on-delivery amount that a message mentions, in whole rupees. */
+/** Numbers as they were written. "98765 43210" is one, and so no amount. */
+function numbersOf({words}: Message): Run[] {
+  return runsOf(
+    words.filter(word => isNumber(word) && isFree(word)),
+    (previous, word) => {
+      const isSecondHalf =
+        word.before === ' ' && word.text.length === previous.text.length;
+      return !isSecondHalf && !INSIDE_NUMBER.test(word.before);
+    },
+  );
+}
+
+function isMarkedAsMoney(message: Message, number: Run): boolean {
+  return (
+    MONEY_SIGN.test(number[0].before + lastOf(number).after) ||
+    [wordBefore(message, number), wordAfter(message, number)].some(
+      word => word && MONEY.has(word.key),
+    )
+  );
+}
+
+/** In "COD 12 MG Road" and "Sector 15 COD", the number is the address's. */
+function isAmount(message: Message, number: Run): boolean {
+  const written = textOf(number);
+  const next = wordAfter(message, number);
+  if (isMarkedAsMoney(message, number)) {
+    return PLAIN_AMOUNT.test(written) || MARKED_AMOUNT.test(written);
+  }
+  return (
+    PLAIN_AMOUNT.test(written) &&
+    (startsPhrase(message, number[0]) ||
+      isSmallTalk(wordBefore(message, number))) &&
+    (endsPhrase(message, lastOf(number)) || isSmallTalk(next) || isNumber(next))
+  );
+}
+
+/** "COD", the amount and the words between them, if they belong together. */
+function statementOf({words}: Message, cod: Run, amount: Run): Word[] {
+  const [first, second] =
+    cod[0].index < amount[0].index ? [cod, amount] : [amount, cod];
+  const linkCount = second[0].index - lastOf(first).index - 1;
+  if (linkCount > MOST_LINKS || SEPARATOR.test(second[0].before)) {
+    return [];
+  }
+  const links = words.slice(lastOf(first).index + 1, second[0].index);
+  const areLinked = links.every(word =>
+    (startsLine(word) ? MONEY : LINKS).has(word.key),
+  );
+  return areLinked ? [...first, ...links, ...second] : [];
+}
+
+/** "No COD" refuses it, but "COD 500 mob no 98…" does not. */
+function isRefused({leading, following}: Mention<unknown>): boolean {
+  return (
+    leading.at(-1)?.key === 'no' ||
+    [...leading, ...following].some(word => REFUSALS.has(word.key))
+  );
+}
+
+/** The cash-on-delivery amount that a message mentions, in whole rupees. A later one corrects an earlier. */
 export function takeCod(message: Message): number | null {
-  const {text} = message;
-  if (!MENTION.test(text) || REFUSED.test(text)) {
+  const mentions = mentionsOf(COD, freePhrases(message)).slice(-MOST_MENTIONS);
+  if (mentions.length === 0 || mentions.some(isRefused)) {
     return null;
   }
-  for (const pattern of [COD_THEN_AMOUNT, AMOUNT_THEN_COD]) {
-    const amount = [...text.matchAll(pattern)][0]?.[1];
-    if (amount) {
-      takeMatches(message, pattern, 'dropped');
-      return Number(amount.replaceAll(',', ''));
+  const amounts = numbersOf(message).filter(number =>
+    isAmount(message, number),
+  );
+  let rupees = null;
+  for (const amount of amounts) {
+    const statement = mentions.flatMap(({words}) =>
+      statementOf(message, words, amount),
+    );
+    if (statement.length > 0) {
+      take(statement, 'dropped');
+      rupees = Number(textOf(amount).replaceAll(',', ''));
     }
   }
-  return null;
+  return rupees;
 }

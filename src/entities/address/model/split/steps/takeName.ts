@@ -13,6 +13,7 @@ import {
 import {
   closingNames,
   labelledNames,
+  namesAmongLines,
   namesInTalk,
   openingNames,
 } from '../nameCandidates';
@@ -48,7 +49,11 @@ function findCandidates(message: Message, isPlace: PlaceTest): NameShape[] {
           endsLine(lastOf(words)) &&
           isBelowPin(message, answer),
       )
-    : [...opening, ...closingNames(message, phrases)];
+    : [
+        ...opening,
+        ...closingNames(message, phrases),
+        ...namesAmongLines(phrases),
+      ];
   const unlabelled = [...placed, ...namesInTalk(message)].filter(
     ({words}) => !isPlace(textOf(words)),
   );

@@ -1,7 +1,7 @@
 import {CITIES} from '../../cities';
 import {createLexicon, keyOf, termsOf, wordSet} from '../../lexicon';
 import {statesOf, type PinRef} from '../../pinDirectory';
-import {STATES} from '../../states';
+import {findState, STATES} from '../../states';
 import {COUNTRY_NAMES, STATE_WORDS} from '../../words/placeWords';
 import {
   addressStart,
@@ -9,7 +9,14 @@ import {
   touchesPlace,
   type Mention,
 } from '../mentions';
-import {isFree, take, wordAfter, type Message, type Word} from '../message';
+import {
+  isFree,
+  take,
+  wordAfter,
+  type Message,
+  type Run,
+  type Word,
+} from '../message';
 import {freePhrases, textOf} from '../phrases';
 import {isOpener, isProper} from '../wordKinds';
 
@@ -93,10 +100,22 @@ function standsAsState(
   );
 }
 
+/** A misspelt state is known only where it stands alone beside the PIN. */
+function misspeltStates(message: Message, phrases: Run[]): Mention<string>[] {
+  return phrases
+    .filter(words => words[0].label === 'state' || touchesPlace(message, words))
+    .flatMap(words => {
+      const meaning = findState(textOf(words));
+      return meaning ? {meaning, words, leading: [], following: []} : [];
+    });
+}
+
 function stateMentions(message: Message, record?: PinRef): Mention<string>[] {
   const phrases = freePhrases(message);
   const start = addressStart(phrases);
-  return mentionsOf(STATES, phrases).filter(mention => {
+  const spelt = mentionsOf(STATES, phrases);
+  const mentions = spelt.length > 0 ? spelt : misspeltStates(message, phrases);
+  return mentions.filter(mention => {
     const {label, index} = mention.words[0];
     // Above the address, "M.P." is somebody's initials.
     const isInitials =

@@ -1,5 +1,5 @@
 import {CITIES} from '../../cities';
-import {keyOf} from '../../lexicon';
+import {soundOf} from '../../lexicon';
 import type {PinRef} from '../../pinDirectory';
 import {
   isDistrictLabel,
@@ -11,6 +11,7 @@ import {addressStart, touchesPlace} from '../mentions';
 import {
   isRun,
   lastOf,
+  startsLine,
   take,
   wordAfter,
   wordsWhile,
@@ -18,12 +19,11 @@ import {
   type Run,
 } from '../message';
 import {freePhrases, SEPARATOR, textOf} from '../phrases';
-import {isOpener, isProper} from '../wordKinds';
+import {isNumber, isOpener, isProper} from '../wordKinds';
 
 const MOST_TOWN_WORDS = 2;
 const MOST_DISTRICT_WORDS = 3;
 const LATIN = /^[a-z]/;
-const UNSTEADY_LETTERS = /[aeiouyh ]|(.)(?=\1)/g;
 
 function labelledTown(phrases: Run[]): Town | undefined {
   const words = phrases.find(phrase => phrase[0].label === 'city');
@@ -57,10 +57,9 @@ function districtIn(phrase: Run): Town[] {
     : [];
 }
 
-/** "Hydrabad" and "Hyderabad" have the same consonants. */
 function soundsLike(key: string, town: string): boolean {
-  const sound = keyOf(town).replace(UNSTEADY_LETTERS, '');
-  return sound.length > 2 && key.replace(UNSTEADY_LETTERS, '') === sound;
+  const sound = soundOf(town);
+  return sound.length > 2 && soundOf(key) === sound;
 }
 
 /** A town that no list knows is the last name before the state or the PIN. */
@@ -70,7 +69,12 @@ function townByPosition(
   record?: PinRef,
 ): Town | undefined {
   const phrase = phrases.find(each => {
-    const next = wordAfter(message, each);
+    const after = wordAfter(message, each);
+    // The number of a form's next item may stand between.
+    const next =
+      after?.role === 'dropped' && isNumber(after)
+        ? wordAfter(message, [after])
+        : after;
     return (
       next?.role === 'pin' ||
       next?.role === 'place' ||
@@ -89,11 +93,15 @@ function townByPosition(
   // In a large city, an unknown name there is a neighbourhood.
   const isInCity =
     CITIES.find(place)?.state !== undefined && LATIN.test(last.key);
-  const isBareName = phrase.length <= MOST_TOWN_WORDS && phrase.every(isProper);
+  const isBareName =
+    phrase.length <= MOST_TOWN_WORDS &&
+    phrase.every(
+      word => isProper(word) || (word.kind === 'filler' && word.key.length > 2),
+    );
   return isBareName && !isInCity ? {words: phrase, labels: []} : undefined;
 }
 
-/** The name that is written with the PIN outranks a post office named before it. */
+/** A name with the PIN, or on a line of its own, outranks a post office named before it. */
 function townAfterPostOffice(
   message: Message,
   known: Town[],
@@ -103,8 +111,10 @@ function townAfterPostOffice(
     return undefined;
   }
   const next = wordAfter(message, placed.words);
-  const isWithPin = next?.role === 'pin' && !SEPARATOR.test(next.before);
-  return isWithPin &&
+  const isSetAsTown =
+    startsLine(placed.words[0]) ||
+    (next?.role === 'pin' && !SEPARATOR.test(next.before));
+  return isSetAsTown &&
     !known.some(
       ({words}) =>
         CITIES.find(textOf(words)) ?? words.includes(lastOf(placed.words)),

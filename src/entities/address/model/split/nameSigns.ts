@@ -1,0 +1,66 @@
+import {wordSet} from '../lexicon';
+import {
+  SENDING_WORDS,
+  WORDS_AFTER_NAME,
+  WORDS_BEFORE_NAME,
+} from '../words/nameWords';
+import {
+  endsLine,
+  lastOf,
+  wordAfter,
+  wordBefore,
+  type Message,
+  type Run,
+} from './message';
+import {isRelationAt} from './nameShape';
+import {textOf} from './phrases';
+
+const BEFORE_NAME = wordSet(WORDS_BEFORE_NAME);
+const AFTER_NAME = wordSet(WORDS_AFTER_NAME);
+const SENDING = wordSet(SENDING_WORDS);
+const SELF_INTRODUCTION = /\b(?:this is|i am|i'?m|my ?self)$/i;
+/** As far back as "send" is in "send the two blue ones to". */
+const VERB_REACH = 6;
+
+export function isBeforePhone(message: Message, words: Run): boolean {
+  const next = wordAfter(message, words);
+  return (
+    !endsLine(lastOf(words)) &&
+    (next?.role === 'phone' || next?.label === 'phone')
+  );
+}
+
+function isSentTo({words}: Message, [{index}]: Run): boolean {
+  const before = words.slice(Math.max(0, index - VERB_REACH), index);
+  const last = before.at(-1);
+  return (
+    (last?.key === 'to' || last?.key === 'for') &&
+    (last.role === 'label' || before.some(word => SENDING.has(word.key)))
+  );
+}
+
+export function isIntroduced(message: Message, words: Run): boolean {
+  const next = wordAfter(message, words);
+  return (
+    isSentTo(message, words) ||
+    BEFORE_NAME.has(wordBefore(message, words)?.key ?? '') ||
+    (next?.before === ' ' && AFTER_NAME.has(next.key))
+  );
+}
+
+export function isSelfIntroduced(message: Message, words: Run): boolean {
+  const {index} = words[0];
+  const before = textOf(message.words.slice(Math.max(0, index - 2), index));
+  return (
+    SELF_INTRODUCTION.test(before) || wordAfter(message, words)?.key === 'here'
+  );
+}
+
+/** Whether what stands around a name shows it to be a person's and not a house's. */
+export function isMarkedAsPerson(message: Message, words: Run): boolean {
+  return (
+    isIntroduced(message, words) ||
+    isBeforePhone(message, words) ||
+    isRelationAt(message.words, lastOf(words).index + 1)
+  );
+}
