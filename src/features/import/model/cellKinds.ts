@@ -109,5 +109,5 @@ export function looksLikeAddress(cell: string): boolean {
 }
 
 export function looksLikeReference(cell: string): boolean {
-  return REFERENCE.test(cell);
+  return REFERENCE.test(plainDigits(cell));
 }

@@ -10,24 +10,24 @@ import {readGrids} from './file/readGrids';
 import {MAX_ROWS, refuse, ROWS_TO_READ, type Refusal} from './file/refusal';
 import {maxBy} from './tally';
 
-export interface OrderSheet {
+export interface OrderTab {
   table: Table;
   suggested: ColumnMapping;
 }
 
 export interface OrderFile {
   kind: 'opened';
-  /** Every sheet that could be imported. */
-  sheets: OrderSheet[];
-  likeliest: OrderSheet;
-  /** False when no column of any sheet seems to hold addresses or notes. */
+  /** Every tab that could be imported. */
+  tabs: OrderTab[];
+  likeliest: OrderTab;
+  /** False when no column of any tab seems to hold addresses or notes. */
   hasAddresses: boolean;
 }
 
-function toSheet(
+function toTab(
   grid: Grid,
   pins: PinDirectory,
-): OrderSheet & {isTooLong: boolean} {
+): OrderTab & {isTooLong: boolean} {
   const table = findTable(grid);
   return {
     table,
@@ -36,8 +36,8 @@ function toSheet(
   };
 }
 
-/** Counts a sample of addresses and PINs, so sheets with plenty tie and the first wins. */
-function likelihood({table, suggested}: OrderSheet): number {
+/** Counts a sample of addresses and PINs, so tabs with plenty tie and the first wins. */
+function likelihood({table, suggested}: OrderTab): number {
   const {line = [], pin = [], note = []} = suggested.main;
   const cellsOf = (indexes: number[]): string[] =>
     indexes.flatMap(index => sampleOf(table, index));
@@ -47,7 +47,7 @@ function likelihood({table, suggested}: OrderSheet): number {
   const pinCounts = [...line, ...pin].map(
     index => cellsOf([index]).filter(hasPin).length,
   );
-  const isSenders = readHeader(table.sheetName).party === 'sender';
+  const isSenders = readHeader(table.tabName).party === 'sender';
   return isSenders ? 1 : 2 + Math.max(...pinCounts);
 }
 
@@ -60,16 +60,16 @@ export async function openOrderFile(
   if (read.kind === 'refused') {
     return read;
   }
-  const sheets = read.grids
-    .map(grid => toSheet(grid, pins))
+  const tabs = read.grids
+    .map(grid => toTab(grid, pins))
     .filter(({table}) => table.rows.length > 0);
-  const likeliest = maxBy(sheets, likelihood);
+  const likeliest = maxBy(tabs, likelihood);
   if (!likeliest || likeliest.isTooLong) {
     return refuse(likeliest ? 'too-many-rows' : 'no-addresses');
   }
   return {
     kind: 'opened',
-    sheets: sheets.filter(sheet => !sheet.isTooLong),
+    tabs: tabs.filter(tab => !tab.isTooLong),
     likeliest,
     hasAddresses: likelihood(likeliest) > 0,
   };

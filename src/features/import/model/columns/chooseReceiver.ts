@@ -63,12 +63,16 @@ function startsAddress(column: Column): boolean {
 }
 
 function chooseLines(columns: Column[]): Column[] {
-  const lines = columns.filter(column => column.field === 'line');
   // "Did you see our post?" names a part of an address, but holds none.
-  return lines.filter(
-    ({isClear, sample}) =>
-      isClear || mostly(sample, cell => countWords(cell) > 1),
+  const lines = columns.filter(
+    ({field, isClear, sample}) =>
+      field === 'line' &&
+      (isClear || mostly(sample, cell => countWords(cell) > 1)),
   );
+  const areNumbered = lines.every(line => isMarked(line, 'wholeAddress'));
+  return areNumbered
+    ? lines.sort((a, b) => numberOf(a) - numberOf(b) || a.index - b.index)
+    : lines;
 }
 
 function choosePlace(columns: Column[]): Choice {

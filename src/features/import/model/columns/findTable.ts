@@ -9,7 +9,7 @@ import {
 import {countClearHeaders, readHeader} from './readHeader';
 
 export interface Table {
-  sheetName: string;
+  tabName: string;
   /** One for each column, and all empty when the sheet has no header. */
   headers: string[];
   /** Without titles, headers and totals. */
@@ -94,7 +94,7 @@ function repeats(row: Row, header: Row | undefined): boolean {
 }
 
 /** Finds where a sheet's orders start, and what its columns are called. */
-export function findTable({sheetName, rows}: Grid): Table {
+export function findTable({tabName, rows}: Grid): Table {
   const top = rows.slice(0, ROWS_TO_SEARCH);
   const clearHeader = findClearHeader(top);
   const first = clearHeader ?? firstWideRow(top);
@@ -104,7 +104,7 @@ export function findTable({sheetName, rows}: Grid): Table {
   const headers = header ? withGroupNames(header, rows[start - 1]) : [];
   const width = rows.reduce((most, row) => Math.max(most, row.cells.length), 0);
   return {
-    sheetName,
+    tabName,
     headers: Array.from({length: width}, (_, index) => headers[index] ?? ''),
     rows: rows
       .slice(start)

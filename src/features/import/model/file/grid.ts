@@ -6,7 +6,7 @@ export interface Row {
 
 /** One sheet of a file, as text, without its empty rows. */
 export interface Grid {
-  sheetName: string;
+  tabName: string;
   rows: Row[];
 }
 

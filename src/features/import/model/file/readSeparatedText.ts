@@ -8,7 +8,7 @@ import {countClearHeaders} from '../columns/readHeader';
 const SEPARATORS = ['\t', ';', '|', ','];
 const SAMPLE_LINES = 30;
 const SAMPLE_CHARS = 20_000;
-const LINE_BREAK = /\r+\n?/g;
+const LINE_BREAK = /\r\r?\n|\r/g;
 /** Papa takes a quotation mark after a space for text: `Ravi, "Flat 2, Camp"`. */
 const SPACE_BEFORE_QUOTE = /([,;]) +"(?!")/g;
 /** Excel obeys this first line and does not show it as a row. */
@@ -104,5 +104,5 @@ export function readSeparatedText(rawText: string): Grids | Refusal {
   );
   return openQuoteRow
     ? refuse('open-quote', openQuoteRow)
-    : {kind: 'grids', grids: [{sheetName: '', rows}]};
+    : {kind: 'grids', grids: [{tabName: '', rows}]};
 }

@@ -57,17 +57,15 @@ function rowsOf(sheet: WorkSheet | undefined): Row[] {
   );
 }
 
-function gridOf(book: WorkBook, sheetName: string, bytes: Uint8Array): Grid {
-  const sheet = book.Sheets[sheetName];
+function gridOf(book: WorkBook, tabName: string, bytes: Uint8Array): Grid {
+  const sheet = book.Sheets[tabName];
   const rows = rowsOf(sheet);
   // Empty rows used up some of the quick read, so orders may lie below it.
   const mayHoldMore =
     sheet && '!fullref' in sheet && rows.length < ROWS_TO_READ;
   return {
-    sheetName,
-    rows: mayHoldMore
-      ? rowsOf(open(bytes, 0, sheetName).Sheets[sheetName])
-      : rows,
+    tabName,
+    rows: mayHoldMore ? rowsOf(open(bytes, 0, tabName).Sheets[tabName]) : rows,
   };
 }
 

@@ -51,7 +51,7 @@ function toLabel(
     snapshot: address,
     // As in a pasted message, an amount inside the address is never applied unseen.
     payment: payment ?? (mentionsCod ? COD_OF_UNKNOWN_AMOUNT : undefined),
-    orderRef: cleanField(text.orderRef) || undefined,
+    orderRef: text.orderRef || undefined,
     note: cleanField(text.note) || undefined,
     message:
       mentionsCod || address.doubts.length > 0 ? messageOf(text) : undefined,

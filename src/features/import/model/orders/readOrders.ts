@@ -40,6 +40,11 @@ export function findOrders(
   };
 }
 
+export interface ReadOrders {
+  labels: Label[];
+  failures: FailedOrder[];
+}
+
 /** Often enough for a smooth bar, without redrawing it for every order. */
 const ORDERS_PER_REPORT = 25;
 
@@ -47,7 +52,7 @@ const ORDERS_PER_REPORT = 25;
 export async function readOrders(
   {orders, read}: OrderList,
   onProgress?: (done: number) => void,
-): Promise<{labels: Label[]; failures: FailedOrder[]}> {
+): Promise<ReadOrders> {
   const breathe = createBreather();
   const results: OrderResult[] = [];
   for (let start = 0; start < orders.length; start += ORDERS_PER_REPORT) {

@@ -100,6 +100,6 @@ export function readRow(row: Row, mapping: ColumnMapping): RowText {
       .map(cell => cell.replace(DECIMAL_COMMA, '$1.'))
       .join(),
     note: any('note').join(', '),
-    orderRef: isRoundedNumber(orderRef) ? '' : orderRef,
+    orderRef: isRoundedNumber(orderRef) ? '' : plainDigits(orderRef),
   };
 }

@@ -1,0 +1,46 @@
+import {useMemo} from 'react';
+import {hasDoubts} from '@/entities/label/model/describeLabel';
+import {useQueueRows} from '@/entities/queue/model/useQueue';
+import {useStackNavigation} from '@/shared/navigation/useStackNavigation';
+import type {ImportOutcome, RowToMend} from './importOutcome';
+
+interface ResultStep {
+  /** This import's rows in the queue, the mended ones included. */
+  addedIds: ReadonlySet<string>;
+  toCheckCount: number;
+  toMendCount: number;
+  review: () => void;
+  mend: (row: RowToMend) => void;
+  finish: () => void;
+}
+
+/** Follows the queue, so the counts change as the seller checks and mends rows. */
+export function useResultStep({
+  addedRowIds,
+  failures,
+  savedToBook,
+}: ImportOutcome): ResultStep {
+  const navigation = useStackNavigation();
+  const queueRows = useQueueRows();
+  const added = useMemo(() => {
+    const ids = new Set([...addedRowIds, ...failures.map(row => row.rowId)]);
+    return queueRows.filter(row => ids.has(row.id));
+  }, [addedRowIds, failures, queueRows]);
+  const addedIds = new Set(added.map(row => row.id));
+  const toCheck = added.filter(row => hasDoubts(row.label)).map(row => row.id);
+
+  return {
+    addedIds,
+    toCheckCount: toCheck.length,
+    toMendCount: failures.filter(row => !addedIds.has(row.rowId)).length,
+    review: () => navigation.navigate('Review', {of: 'rows', rowIds: toCheck}),
+    mend: ({label, rowId}) =>
+      navigation.navigate(
+        'Review',
+        addedIds.has(rowId)
+          ? {of: 'rows', rowIds: [rowId]}
+          : {of: 'draft', label, saveToBook: savedToBook, rowId},
+      ),
+    finish: () => navigation.goBack(),
+  };
+}

@@ -1,0 +1,43 @@
+import {v4 as uuid} from 'uuid';
+import {useAddressBook} from '@/entities/address-book/model/useAddressBook';
+import {useColumnMappings} from '@/entities/column-mapping/model/useColumnMappings';
+import {useQueue} from '@/entities/queue/model/useQueue';
+import {useSave} from '@/shared/storage/useSave';
+import {addressesOf, countRepeats, type ImportOutcome} from './importOutcome';
+import type {ImportPlan} from './importStep';
+import type {ReadOrders} from './orders/readOrders';
+
+type SaveImport = (
+  orders: ReadOrders,
+  plan: ImportPlan,
+) => Promise<ImportOutcome | null>;
+
+/** Saves the labels, the address book and the mapping in one commit. Null if that fails. */
+export function useSaveImport(): SaveImport {
+  const queue = useQueue();
+  const book = useAddressBook();
+  const mappings = useColumnMappings();
+  const save = useSave();
+
+  return async ({labels, failures}, {tab, mapping, saveToBook}) => {
+    const queued = queue.store.getState().map(row => row.label);
+    const outcome: ImportOutcome = {
+      addedRowIds: [],
+      failures: failures.map(failed => ({...failed, rowId: uuid()})),
+      repeats: countRepeats(labels, queued),
+      savedToBook: saveToBook,
+    };
+    const isSaved = await save(() => {
+      outcome.addedRowIds = queue.add(labels);
+      if (saveToBook) {
+        book.saveAll(addressesOf(labels));
+      }
+      if (mapping === tab.suggested) {
+        mappings.forget(tab.table.headers);
+      } else {
+        mappings.remember(tab.table.headers, mapping);
+      }
+    });
+    return isSaved ? outcome : null;
+  };
+}
