@@ -128,6 +128,9 @@ function isUsedAsLabel(message: Message, {kind, words}: FormLabel): boolean {
     !endsLine(last) &&
     isNumber(next) &&
     endsPhrase(message, next);
+  // "Road - 12" and "New Town" ask for nothing.
+  const isPlaceName =
+    isBareNumber || (words.length > 1 && words[0].kind === 'everyday');
   switch (kind) {
     case 'name':
     case 'surname':
@@ -161,10 +164,10 @@ function isUsedAsLabel(message: Message, {kind, words}: FormLabel): boolean {
     case 'landmark':
       return isMarked || fillsLine(words) || isOpener(next);
     case 'part':
-      return isMarked && opensPhrase && !isBareNumber;
+      return isMarked && opensPhrase && !isPlaceName;
     case 'city':
     case 'state':
-      return (isMarked || fillsLine(words)) && !isBareNumber;
+      return (isMarked || fillsLine(words)) && !isPlaceName;
   }
 }
 

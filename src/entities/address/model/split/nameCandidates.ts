@@ -20,11 +20,18 @@ import {
 } from './nameShape';
 import {
   isBeforePhone,
+  isInsideAddress,
   isIntroduced,
   isMarkedAsPerson,
   isSelfIntroduced,
 } from './nameSigns';
-import {areParted, isTitle, looksLikeAddress, namesStreet} from './phrases';
+import {
+  areParted,
+  isHouseNumber,
+  isTitle,
+  looksLikeAddress,
+  namesStreet,
+} from './phrases';
 import {isNumber, isProper, isSmallTalk, isTalk} from './wordKinds';
 
 const LOWER_CASE = /^[a-z]/;
@@ -128,21 +135,22 @@ function mayRival(message: Message, first: Run, other: Run): boolean {
 
 /** Names written above the street address, or at the start of its first phrase. */
 export function openingNames(message: Message, phrases: Run[]): NameShape[] {
-  const street = phrases.findIndex(looksLikeAddress);
+  const street = phrases.findIndex(
+    phrase => looksLikeAddress(phrase) || isHouseNumber(phrase),
+  );
   const opening = street < 0 ? phrases : phrases.slice(0, street + 1);
   const shapes = opening.flatMap(phrase => nameShapeOf(phrase) ?? []);
   const [first, ...later] = shapes.filter(shape => shape.isClear);
   if (!first) {
     return shapes;
   }
-  const followsRelation = opening.some(
-    phrase => phrase[0].index < first.words[0].index && isRelationAt(phrase, 0),
-  );
+
   const isFirm = first.words.length > 1 || isSetApart(message, first.words);
   const rivals = later.filter(({words}) =>
     mayRival(message, first.words, words),
   );
-  return [clearIf(isFirm && !followsRelation, first), ...rivals];
+  const isClear = isFirm && !isInsideAddress(message, first.words);
+  return [first, ...rivals].map(shape => clearIf(isClear, shape));
 }
 
 /** Names written below the town or the PIN, like a signature. */

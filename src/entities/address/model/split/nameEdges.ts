@@ -1,4 +1,6 @@
+import {wordSet} from '../lexicon';
 import type {PlaceTest} from '../pinDirectory';
+import {BUILDING_WORDS} from '../words/addressWords';
 import {
   endsLine,
   isFree,
@@ -15,8 +17,9 @@ import {
   isShop,
   USUAL_NAME_WORDS,
 } from './nameShape';
-import {isTalk} from './wordKinds';
+import {isNumber, isOpener, isTalk} from './wordKinds';
 
+const BUILDINGS = wordSet(BUILDING_WORDS);
 const NO_MARK = /^(?: {1,2}|-)$/;
 
 function isOfAddress({words}: Message, word: Word): boolean {
@@ -66,12 +69,25 @@ function mayEndInFalseInitial(name: Run, next?: Word): boolean {
   return last.text === 'h' || (last.key === 'm' && next?.role === 'phone');
 }
 
-/** If nothing else is left for the address lines, the name may be or hold the locality. */
-function mayBeWholeAddress({words}: Message, name: Run): boolean {
+/** In Kerala, "(H)" follows the name of a house. */
+function marksHouse(word: Word): boolean {
   return (
-    name[0].label !== 'name' &&
-    fullWordCount(name) !== USUAL_NAME_WORDS &&
-    !words.some(isFree)
+    isNumber(word) ||
+    isOpener(word) ||
+    BUILDINGS.has(word.key) ||
+    word.key === 'h'
+  );
+}
+
+/** Where the rest names no house or village, a name of unusual length may be or hold it. */
+function mayHoldHouse({words}: Message, name: Run): boolean {
+  const count = fullWordCount(name);
+  if (name[0].label === 'name' || isShop(name) || count === USUAL_NAME_WORDS) {
+    return false;
+  }
+  const rest = words.filter(isFree);
+  return (
+    rest.length === 0 || !(endsLine(lastOf(name)) || rest.some(marksHouse))
   );
 }
 
@@ -85,7 +101,7 @@ export function hasUnclearEdge(
   return (
     mayHoldStrayWord(message, name, isPlace) ||
     mayEndInFalseInitial(name, next) ||
-    mayBeWholeAddress(message, name) ||
+    mayHoldHouse(message, name) ||
     (next !== undefined && mayGoOn(name, next))
   );
 }

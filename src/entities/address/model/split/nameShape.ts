@@ -30,6 +30,7 @@ const INITIALS = /^(?:[a-z]|[A-Z]{1,2})$/;
 const RELATION_WITHOUT_SLASH = /^[sdwc]o$/;
 /** "Pala P.O" is a post office, though "Thomas P.O" is a man. */
 const POST_OFFICE = /\bp\W{0,2}o\b/i;
+const BLOCK_LETTER = /^[a-h]$/;
 const ORDINAL = /^(?:st|nd|rd|th)$/;
 const MOST_NAME_WORDS = 4;
 const MOST_SHOP_WORDS = 7;
@@ -90,7 +91,9 @@ function readsAsName(words: Run): boolean {
 /** The letters of "B-304" or "H No 12". */
 function isHouseLetter(word: Word, next?: Word): boolean {
   const isNumbered =
-    isNumber(next) || (next?.kind === 'numbered' && word.key.length === 1);
+    isNumber(next) ||
+    next?.key === 'no' ||
+    (next !== undefined && word.after === '-');
   return word.key.length <= 2 && word.kind !== 'joining' && isNumbered;
 }
 
@@ -130,17 +133,21 @@ function endsPlainly(name: Run, rest: Word[]): boolean {
     return !POST_OFFICE.test(textOf(name));
   }
   // In "Suresh K 12 Main Road", K is an initial or a block.
-  const mayBeInitial = !isNumber(next) && !isOpener(next) && next.after === ' ';
+  const mayBeInitial =
+    !isNumber(next) &&
+    !isOpener(next) &&
+    next.after.includes(' ') &&
+    afterNext?.key !== 'no';
   // A neighbourhood may stand before these: "Jayanagar 4th Block", "Rohini Sector 9".
   const mayFollowPlace =
     next.kind === 'landmark' ||
     FOLLOWS_PLACE.has(next.key) ||
     ORDINAL.test(afterNext?.key ?? '');
+  if (mayBeInitial && !(BLOCK_LETTER.test(next.key) && next.after === ' ')) {
+    return false;
+  }
   if (mayBeInitial || mayFollowPlace) {
-    return (
-      fullWordCount(name) === USUAL_NAME_WORDS ||
-      (mayBeInitial && afterNext?.key === 'no')
-    );
+    return fullWordCount(name) === USUAL_NAME_WORDS;
   }
   return (
     !ownsNumber(name, rest) &&

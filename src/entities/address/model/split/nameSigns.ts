@@ -6,7 +6,9 @@ import {
 } from '../words/nameWords';
 import {
   endsLine,
+  isFree,
   lastOf,
+  startsLine,
   wordAfter,
   wordBefore,
   type Message,
@@ -18,6 +20,7 @@ import {textOf} from './phrases';
 const BEFORE_NAME = wordSet(WORDS_BEFORE_NAME);
 const AFTER_NAME = wordSet(WORDS_AFTER_NAME);
 const SENDING = wordSet(SENDING_WORDS);
+const QUOTE = /["']/;
 const SELF_INTRODUCTION = /\b(?:this is|i am|i'?m|my ?self)$/i;
 /** As far back as "send" is in "send the two blue ones to". */
 const VERB_REACH = 6;
@@ -62,5 +65,18 @@ export function isMarkedAsPerson(message: Message, words: Run): boolean {
     isIntroduced(message, words) ||
     isBeforePhone(message, words) ||
     isRelationAt(message.words, lastOf(words).index + 1)
+  );
+}
+
+/** A name in quotes, after another part or "S/O", or under "Address:" in a form that asks for the name apart. */
+export function isInsideAddress({words}: Message, name: Run): boolean {
+  const above = words.slice(0, name[0].index);
+  return (
+    (QUOTE.test(name[0].before) && QUOTE.test(lastOf(name).after)) ||
+    (isFree(above.at(-1)) &&
+      name[0].before.trim() === ',' &&
+      !startsLine(name[0])) ||
+    above.some(word => isFree(word) && isRelationAt(words, word.index)) ||
+    (name[0].label === 'address' && words.some(word => word.label === 'name'))
   );
 }

@@ -21,7 +21,7 @@ import {
 export const SEPARATOR =
   /[\n\t,;|।॥!?>]|\.\.|--|\/\/|__|^[*~_]$|^ {3,}$| [*~_] /;
 /** Marks that end a phrase unless they follow a word like "Sector" or "Dr". */
-const PAUSE = /[:=()[\]{}"]|[-/] | [-/]/;
+const PAUSE = /[:=()[\]{}"]|[-/] | [-/']/;
 const BRACKET = /[()[\]{}]/;
 const FORMATTING = /[*_~`]/g;
 /** Initials, and words with no vowel such as "Pvt". A full stop after one ends nothing. */
@@ -119,5 +119,13 @@ export function looksLikeAddress(words: Word[]): boolean {
   return (
     namesStreet(words) ||
     (words.some(isNumber) && words.some(isProper) && !isOrder)
+  );
+}
+
+/** A phrase such as "148" or "B-52". */
+export function isHouseNumber(words: Word[]): boolean {
+  return (
+    words.some(isNumber) &&
+    words.every(word => isNumber(word) || word.key.length === 1)
   );
 }

@@ -10,6 +10,7 @@ import {MAX_MESSAGE_LENGTH, readMessage} from './message';
 import {messageSpans, type MessageSpan} from './messageSpans';
 import {dropChatMarks} from './steps/dropChatMarks';
 import {dropChatter} from './steps/dropChatter';
+import {dropHeading} from './steps/dropHeading';
 import {dropReferences} from './steps/dropReferences';
 import {keepTheRest} from './steps/keepTheRest';
 import {doubtIfSenders, dropSender, markSender} from './steps/sender';
@@ -70,6 +71,9 @@ export function splitAddress(
   const name = hasName
     ? takeName(message, isNearbyPlace)
     : doubtful('name', 'missing');
+  if (!name.doubt) {
+    dropHeading(message);
+  }
   const lines = keepTheRest(message);
 
   const pinValues = writtenPins.map(written => written.value);

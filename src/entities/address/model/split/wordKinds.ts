@@ -1,6 +1,8 @@
 import {wordSet} from '../lexicon';
 import {
   AREA_WORDS,
+  BUILDERS_WORDS,
+  BUILDING_WORDS,
   HOUSE_NAME_WORDS,
   LANDMARK_WORDS,
   NUMBERED_WORDS,
@@ -21,7 +23,7 @@ const LISTS = [
   ['talk', TALK_WORDS],
   ['filler', FILLER_WORDS],
   ['joining', JOINING_WORDS],
-  ['area', AREA_WORDS + HOUSE_NAME_WORDS],
+  ['area', AREA_WORDS + BUILDING_WORDS + HOUSE_NAME_WORDS + BUILDERS_WORDS],
   ['numbered', NUMBERED_WORDS],
   ['landmark', LANDMARK_WORDS],
   ['postal', POSTAL_WORDS],

@@ -26,38 +26,51 @@ export const POSTAL_WORDS = `
   ગામ તાલુકો જિલ્લો ਪਿੰਡ ਡਾਕਖਾਨਾ ਤਹਿਸੀਲ ਜ਼ਿਲ੍ਹਾ ଗ୍ରାମ ପୋଷ୍ଟ ଜିଲ୍ଲା
 `;
 
-/** Words that end the name of a road, a building, an area or a landmark. */
-export const AREA_WORDS = `
-  road rd marg path salai veedhi sarani highway hwy bypass expressway avenue cross main circle chowk
-  chauraha chouraha tiraha square junction jn naka phata mod crossing flyover bridge gate line lines
-  nagar ngr colony society soc socy chs chsl layout enclave vihar puram extension extn ext stage town
-  township city area estate park garden gardens bagh baug ganj gunj bazar bazaar market mandi peth pura
-  para pada wadi basti tola khand camp cantt cantonment compound campus industrial midc gidc
+/** Words that end the name of a house or a building. */
+export const BUILDING_WORDS = `
   apartment apartments apt apts appt appts appartment appartments flats building bldg complex plaza
-  towers heights residency residence residences homes home villas mansion manor palace court arcade
-  chambers centre center mall chawl quarters hostel pg lodge cottage niwas nivas nilaya nilayam bhavan
-  bhawan bhavanam sadan sadanam kutir illam veedu manzil dham
-  greens meadows woods hills hill valley view vista paradise acres county terrace regency elite
-  pride springs orchid orchard lake beach farm farms tech techpark infotech
-  temple mandir masjid mosque church gurudwara gurdwara dargah kovil koil ashram school college
-  university vidyalaya institute hospital clinic bank atm hotel dhaba restaurant cinema theatre talkies
+  towers heights residency residence residences homes home villas mansion manor palace arcade chambers
+  centre center mall chawl quarters hostel pg lodge cottage cottages casa dale sankul niwas nivas
+  nilaya nilayam bhavan bhawan bhavanam sadan sadanam kutir illam veedu manzil dham
+  अपार्टमेंट बिल्डिंग टावर भवन निवास सदन मंजिल இல்லம் నిలయం ನಿಲಯ വീട് ഹൗസ് ഭവൻ നിവാസ്
+`;
+
+/** Words that end the name of a house, as in "Sai Kripa", but may begin that of a person. */
+export const HOUSE_NAME_WORDS = `
+  kripa krupa kunj niketan कृपा कुंज निकेतन
+`;
+
+/** Builders, and the words that they like to name their buildings with. */
+export const BUILDERS_WORDS = `
+  prestige brigade sobha godrej dlf hiranandani lodha salarpuria supertech omaxe unitech kalpataru
+  casagrand mahagun rustomjee provident
+  greens meadows woods hills hill valley view vista paradise acres county terrace regency elite pride
+  springs orchid orchard grand imperial majestic platinum sunshine sunrise skyline horizon galaxy palm
+  palms riverside lakeside hillside sea breeze nest abode haven habitat heritage harmony ridge grove
+`;
+
+/** Words that end the name of a road, an area or a landmark. */
+export const AREA_WORDS = `
+  road rd marg path salai theru veedhi sarani highway hwy bypass expressway avenue boulevard drive cross
+  main circle chowk chauraha chouraha tiraha square junction jn naka phata mod crossing corner flyover
+  bridge gate line lines feet ft kucha katra leirak
+  nagar ngr colony society soc socy chs chsl op operative cooperative housing residential commercial
+  layout enclave vihar puram extension extn ext stage town township city area estate estates park garden
+  gardens bagh baug ganj gunj bazar bazaar market mandi peth peta pura para pada wadi basti tola khand
+  bairo vaddo waddo wado veng leikai pol falia faliya agraharam thottam ncr
+  camp cantt cantonment compound campus industrial midc gidc tech techpark infotech
+  lake river canal beach island port fort farm farms field fields
+  temple mandir masjid mosque church convent gurudwara gurdwara dargah kovil koil ashram school college
+  university vidyalaya institute department dept faculty section branch hall lab canteen library mess
+  girls boys ladies gents hospital clinic bank atm hotel dhaba restaurant cinema theatre talkies court
   station stn stand stop depot metro railway bus airport pump tank tanki ground maidan stadium club
   police panchayat factory mill east west north south upper lower basement paas samne saamne peeche piche
   रोड मार्ग पथ सड़क चौक चौराहा चौराहे तिराहा मोड़ गेट नगर कॉलोनी कालोनी सोसाइटी सोसायटी विहार पुरम एन्क्लेव
-  बाग गंज बाजार मार्केट मंडी पेठ पुरा बस्ती टोला खंड पार्क टाउन लाइंस लाइन अपार्टमेंट बिल्डिंग टावर
-  भवन निवास सदन मंजिल मंदिर मस्जिद गुरुद्वारा स्कूल विद्यालय कॉलेज अस्पताल हॉस्पिटल बैंक होटल स्टेशन स्टैंड
-  बस टंकी पंप पास सामने पीछे बगल ढाणी
-  prestige brigade sobha godrej dlf hiranandani grand imperial majestic platinum
-  sunshine sunrise skyline horizon galaxy palm palms river riverside lakeside hillside sea breeze nest
-  abode haven habitat heritage harmony residential commercial housing cooperative cottages estates
-  boulevard drive corner ridge field fields grove island port fort canal feet ft
-  lodha salarpuria supertech omaxe unitech kalpataru casagrand mahagun rustomjee provident
-  op operative
-  casa bairo vaddo waddo wado veng leikai kucha katra pol falia faliya agraharam theru ncr
-  தெரு சாலை ரோடு நகர் காலனி இல்லம் கோவில் அருகில் వీధి రోడ్ రోడ్డు నగర్ కాలనీ నిలయం దగ్గర
-  ರಸ್ತೆ ಬೀದಿ ನಗರ ಬಡಾವಣೆ ನಿಲಯ ಹತ್ತಿರ വീട് ഹൗസ് ഭവൻ നിവാസ് റോഡ് നഗർ സമീപം
+  बाग गंज बाजार मार्केट मंडी पेठ पुरा बस्ती टोला खंड पार्क टाउन लाइंस लाइन मंदिर मस्जिद गुरुद्वारा स्कूल
+  विद्यालय कॉलेज अस्पताल हॉस्पिटल बैंक होटल स्टेशन स्टैंड बस टंकी पंप पास सामने पीछे बगल ढाणी
+  தெரு சாலை ரோடு நகர் காலனி கோவில் அருகில் వీధి రోడ్ రోడ్డు నగర్ కాలనీ దగ్గర
+  ರಸ್ತೆ ಬೀದಿ ನಗರ ಬಡಾವಣೆ ಹತ್ತಿರ റോഡ് നഗർ സമീപം
   রোড সরণি লেন পাড়া নগর কলোনি বাজার સોસાયટી રોડ શેરી નગર પાર્ક પાસે ਰੋਡ ਨਗਰ ਕਲੋਨੀ ରୋଡ ନଗର ସାହି
-  department dept faculty section branch hall lab canteen library mess
 `;
 
 /** Endings that make a word a place, and that people's names do not have. */
@@ -66,9 +79,4 @@ export const PLACE_ENDINGS = `
   wadi vadi gaon guda bagh baug garh peth colony vihar bhavan bhawan nilayam sadan kulam sandra
   नगर पुरम पुर पुरा ाबाद गंज वाडी गांव बाग गढ
   purayil purackal parambil veettil veetil நகர் புரம் నగర్ ನಗರ പുരം নগর પુર નગર
-`;
-
-/** Words that end the name of a house, as in "Sai Kripa", but may begin that of a person. */
-export const HOUSE_NAME_WORDS = `
-  kripa krupa kunj niketan कृपा कुंज निकेतन
 `;

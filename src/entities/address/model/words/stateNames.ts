@@ -14,7 +14,7 @@ export const STATE_NAMES: Record<string, string> = {
   Delhi: 'DL, New Delhi, NCT of Delhi, NCT Delhi, Dilli, दिल्ली, नई दिल्ली',
   Goa: 'GA, North Goa, South Goa, गोवा',
   Gujarat: 'GJ, Guj, Gujrat, Gujarath, गुजरात, ગુજરાત',
-  Haryana: 'HR, Hariyana, Harayana, हरियाणा',
+  Haryana: 'HR, Hry, Hariyana, Harayana, हरियाणा',
   'Himachal Pradesh': 'HP, Himachal, हिमाचल प्रदेश, हिमाचल, हि प्र',
   'Jammu and Kashmir': 'JK, J and K, Kashmir, जम्मू और कश्मीर, जम्मू कश्मीर',
   Jharkhand: 'JH, Jharkand, Jarkhand, झारखंड, झारखण्ड',
@@ -23,7 +23,8 @@ export const STATE_NAMES: Record<string, string> = {
   Ladakh: 'LA, लद्दाख',
   Lakshadweep: 'LD, लक्षद्वीप',
   'Madhya Pradesh': 'MP, Madhya Pardesh, Madya Pradesh, मध्य प्रदेश, म प्र, एमपी',
-  Maharashtra: 'MH, Maharastra, Maharashtr, Maharasthra, Mahrashtra, महाराष्ट्र',
+  Maharashtra:
+    'MH, Mah, Maharastra, Maharashtr, Maharasthra, Mahrashtra, महाराष्ट्र',
   Manipur: 'MN, मणिपुर',
   Meghalaya: 'ML, मेघालय',
   Mizoram: 'MZ, मिजोरम',

@@ -24,7 +24,8 @@ const CHAT_MARKS = [
   new RegExp(`${DATE},? ${TIME} - ${SENDER}`, 'gi'),
   // <Media omitted>
   /<[a-z ]{1,30}(?:omitted|edited)>|<attached:[^>\n]{1,80}>/gi,
-  // The clock and the date in a screenshot.
+  // The status bar, the clock and the date in a screenshot.
+  /^.{0,24}\b\d{1,3}%$/gm,
   /\b\d{1,2}[:.]\d\d ?[ap]m\b|\b\d{1,2}:[0-5]\d\b/gi,
   /(?<![\d/.-])[0-3]?\d[/.][01]?\d[/.]20[2-4]\d\b/g,
   // An hour, but not the house in "12 PM Road".
@@ -32,7 +33,7 @@ const CHAT_MARKS = [
   // A list that is lettered: a) b) c)
   /^\(?[a-h]\) /gm,
   // The tag that a shopping app puts beside a saved address's name.
-  /(?<=[a-z] )(?:HOME|WORK)\b|(?<=[([\t]| {2})(?:Home|Work|Office|HOME|WORK|OFFICE)(?=[)\]]| *$| +\d{10})/gm,
+  /(?<=[a-z] )(?:HOME|WORK)\b|(?<=[([\t]| {2})(?:Home|Work|Office|HOME|WORK|OFFICE)(?=[),\]]| *$| +\d{10})/gm,
 ];
 
 const AFTER_ITEM_NUMBER = /^ ?[.):\]-]/;

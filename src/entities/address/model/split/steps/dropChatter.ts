@@ -13,7 +13,13 @@ import {
   type Message,
   type Run,
 } from '../message';
-import {freePhrases, looksLikeAddress, namesStreet, textOf} from '../phrases';
+import {
+  freePhrases,
+  isHouseNumber,
+  looksLikeAddress,
+  namesStreet,
+  textOf,
+} from '../phrases';
 import {talkIn} from '../talkIn';
 import {
   isAddressWord,
@@ -31,7 +37,6 @@ const ANSWER_LABELS: LabelKind[] = [
   'landmark',
 ];
 const FROM_OR_TO = /^(?:from|to)$/;
-const FLAT_NUMBER = /^[a-z]-?\d+$/i;
 const NUMBER_WORD = /^(?:no|num|number|नंबर)$/;
 
 /** Drops the stretches of talk in a phrase, and returns the pieces that remain. */
@@ -48,7 +53,10 @@ function givesDirections(piece: Run): boolean {
     piece.some(isOpener),
     lastOf(piece).kind === 'area',
   ];
-  return signs.filter(Boolean).length > 1 || FLAT_NUMBER.test(textOf(piece));
+  return (
+    signs.filter(Boolean).length > 1 ||
+    (piece.length > 1 && isHouseNumber(piece) && !piece.every(isNumber))
+  );
 }
 
 /** A town or a state, unless it is named in passing: "how many days from Jaipur?". */

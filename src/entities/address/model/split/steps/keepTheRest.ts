@@ -12,34 +12,10 @@ import {
   type Run,
   type Word,
 } from '../message';
-import {isRelationAt, nameShapeOf} from '../nameShape';
-import {
-  freePhrases,
-  looksLikeAddress,
-  printedTextOf,
-  SEPARATOR,
-} from '../phrases';
+import {printedTextOf, SEPARATOR} from '../phrases';
 
 /** An address of up to this many characters is not worth a second line. */
 const SHORT_ADDRESS = 25;
-
-/** Above the name stand a form's title, the goods or "HOME", unless the address itself does. */
-function dropHeading(message: Message): void {
-  const name = message.words.find(word => word.role === 'name');
-  const isForm = name?.label === 'name';
-  const heading = freePhrases(message).filter(
-    phrase => phrase[0].index < (name?.index ?? 0) && phrase[0].label === null,
-  );
-  const isAddressAbove = message.words
-    .slice(0, name?.index)
-    .some(word => word.role === 'place');
-  if (!isAddressAbove && !heading.some(looksLikeAddress)) {
-    const mayBeAddressee = (phrase: Run): boolean =>
-      isRelationAt(phrase, 0) ||
-      (!isForm && nameShapeOf(phrase)?.isClear === true);
-    take(heading.filter(phrase => !mayBeAddressee(phrase)).flat(), 'dropped');
-  }
-}
 
 /** Taking "Pune" out of "MG Road in Pune" leaves a word hanging. */
 function withoutLooseEnds(message: Message, part: Run): Word[] {
@@ -88,7 +64,6 @@ function inTwoLines(parts: string[]): Pick<AddressText, 'line1' | 'line2'> {
 export function keepTheRest(
   message: Message,
 ): Pick<AddressText, 'line1' | 'line2'> {
-  dropHeading(message);
   const parts = runsOf(message.words.filter(isFree), (_, word) =>
     SEPARATOR.test(word.before),
   )

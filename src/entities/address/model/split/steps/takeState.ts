@@ -23,7 +23,7 @@ import {isOpener, isProper} from '../wordKinds';
 const COUNTRY = createLexicon([[true, termsOf(COUNTRY_NAMES)]]);
 const STATE_LABELS = wordSet(STATE_WORDS);
 const LONGEST_SHORT_FORM = 3;
-const CAPITALS = /^[A-Z]+$/;
+const CODE_IN_CAPITALS = /^(?!OR)[A-Z]+$/;
 
 /** "India" on its own or after a place, but not in "Bank of India" or "Bharat Nagar". */
 function takeCountry(message: Message): void {
@@ -78,7 +78,7 @@ function standsAsState(
   // "ka" and "as" are codes of states too.
   const isPlainWord =
     words[0].kind === 'joining' &&
-    !(CAPITALS.test(words[0].text) && touchesPlace(message, words));
+    !(CODE_IN_CAPITALS.test(words[0].text) && touchesPlace(message, words));
   if (!isConfirmed && (isPlainWord || isOpener(previous))) {
     return false;
   }
@@ -88,7 +88,7 @@ function standsAsState(
   if (isShortForm(mention)) {
     return (
       touchesPlace(message, words) &&
-      (isConfirmed || words.length > 1 || CAPITALS.test(words[0].text))
+      (isConfirmed || words.length > 1 || CODE_IN_CAPITALS.test(words[0].text))
     );
   }
   // "Hotel Rajasthan" in the middle of an address names no state.
