@@ -1,6 +1,7 @@
+import {CITIES} from '../cities';
 import {keyOf} from '../lexicon';
 import type {PinDirectory} from '../pinDirectory';
-import {CITIES} from '../cities';
+import {findState} from '../states';
 import {
   isFree,
   MAX_MESSAGE_LENGTH,
@@ -9,11 +10,12 @@ import {
   startsLine,
   type Message,
   type Run,
+  type Word,
 } from './message';
 import {nameShapeOf} from './nameShape';
 import {areParted, looksLikeAddress, textOf} from './phrases';
 import {splitAddress} from './splitAddress';
-import {dropChatMarks} from './steps/dropChatMarks';
+import {AFTER_LIST_NUMBER, dropChatMarks} from './steps/dropChatMarks';
 import {dropChatter} from './steps/dropChatter';
 import {dropReferences} from './steps/dropReferences';
 import {BLANK_LINE, dropSender, markSender} from './steps/sender';
@@ -21,7 +23,8 @@ import {takeLabels} from './steps/takeLabels';
 import {takeLocation} from './steps/takeLocation';
 import {takePhones} from './steps/takePhones';
 import {takePins} from './steps/takePins';
-import {takeState} from './steps/takeState';
+import {takeCountry} from './steps/takeState';
+import {isNumber} from './wordKinds';
 
 type Part = 'name' | 'street' | 'pin' | 'phone';
 
@@ -36,7 +39,7 @@ interface Block {
 /** Where one address ends does not depend on which PINs exist. */
 const NO_PINS: PinDirectory = {find: () => undefined};
 
-function readLines(message: Message): Run[] {
+function takeAllButNamesAndStreets(message: Message): void {
   takeLocation(message);
   dropChatMarks(message);
   dropReferences(message);
@@ -46,8 +49,7 @@ function readLines(message: Message): Run[] {
   takePhones(message);
   takePins(message, NO_PINS);
   dropChatter(message);
-  takeState(message);
-  return runsOf(message.words, (_, word) => startsLine(word));
+  takeCountry(message);
 }
 
 function startsWithName(phrase: Run): boolean {
@@ -57,7 +59,7 @@ function startsWithName(phrase: Run): boolean {
     label === 'name' ||
     (isOpen &&
       nameShapeOf(phrase)?.isClear === true &&
-      !CITIES.find(textOf(phrase)))
+      !(CITIES.find(textOf(phrase)) ?? findState(textOf(phrase))))
   );
 }
 
@@ -75,7 +77,7 @@ function partsOf(line: Run): Part[] {
     .map(([part]) => part);
 }
 
-function isWhole({parts}: Block): boolean {
+function isWhole(parts: Set<Part>): boolean {
   return (
     parts.has('name') &&
     parts.has('street') &&
@@ -83,36 +85,59 @@ function isWhole({parts}: Block): boolean {
   );
 }
 
-/** The next address starts the way this one did, or with a name after a blank line. */
-function startsNext(block: Block, lead: Part, followsBlank: boolean): boolean {
-  const [blockLead] = block.parts;
-  const startsAlike =
-    lead === blockLead && (followsBlank || block.parts.has('pin'));
-  return isWhole(block) && (startsAlike || (followsBlank && lead === 'name'));
+/** A blank line, a list number such as "2)" and "To" each start a paragraph. */
+function startsParagraph(word: Word): boolean {
+  const isListNumber =
+    isNumber(word) &&
+    word.role === 'dropped' &&
+    AFTER_LIST_NUMBER.test(word.after);
+  const isTo = word.role === 'label' && word.label === 'to';
+  return (
+    BLANK_LINE.test(word.before) || (startsLine(word) && (isListNumber || isTo))
+  );
 }
 
-function findBlocks(message: Message): Block[] {
+/** Where each person's address starts in the clean text, after the first. */
+function laterStarts(message: Message): number[] {
   let block: Block = {start: 0, parts: new Set()};
   const blocks = [block];
-  // Lines such as "2)" or "To," go with the address below them.
-  let paragraphStart: number | null = null;
-  for (const line of readLines(message)) {
-    const lineStart = message.text.lastIndexOf('\n', line[0].start) + 1;
-    if (BLANK_LINE.test(line[0].before) || line[0].label === 'to') {
-      paragraphStart ??= lineStart;
-    }
-    const parts = partsOf(line);
-    if (parts[0] === undefined) {
-      continue;
-    }
-    if (startsNext(block, parts[0], paragraphStart !== null)) {
-      block = {start: paragraphStart ?? lineStart, parts: new Set()};
+  const startBlockAt = ([first]: Run): void => {
+    if (isWhole(block.parts)) {
+      block = {
+        start: message.text.lastIndexOf('\n', first.start) + 1,
+        parts: new Set(),
+      };
       blocks.push(block);
     }
-    block.parts = new Set([...block.parts, ...parts]);
-    paragraphStart = null;
+  };
+
+  for (const paragraph of runsOf(message.words, (_, word) =>
+    startsParagraph(word),
+  )) {
+    const lines = runsOf(paragraph, (_, word) => startsLine(word)).map(
+      words => ({words, parts: partsOf(words)}),
+    );
+    const allParts = lines.flatMap(line => line.parts);
+    const [first] = allParts;
+    // A paragraph that opens with what the address above lacks may belong to it.
+    const isAnother =
+      first && block.parts.has(first) && isWhole(new Set(allParts));
+    if (first === 'name' || isAnother) {
+      startBlockAt(paragraph);
+    }
+    for (const {words, parts} of lines) {
+      // Inside a paragraph, the next address starts the way this one did.
+      const [lead] = block.parts;
+      if (parts[0] === lead && lead !== 'street' && block.parts.has('pin')) {
+        startBlockAt(words);
+      }
+      parts.forEach(part => block.parts.add(part));
+    }
   }
-  return blocks.filter(isWhole);
+  return blocks
+    .slice(1)
+    .filter(({parts}) => isWhole(parts))
+    .map(({start}) => start);
 }
 
 function nameIn(text: string): string {
@@ -126,15 +151,14 @@ export function separateAddresses(text: string): string[] {
     return [text];
   }
   const message = readMessage(text);
-  const cuts = findBlocks(message)
-    .slice(1)
-    .map(block => message.origins[block.start]);
+  takeAllButNamesAndStreets(message);
+  const cuts = laterStarts(message).map(start => message.origins[start]);
   if (cuts.length === 0) {
     return [text];
   }
   const texts = [0, ...cuts].map((start, position) =>
     text.slice(start, cuts[position]).trim(),
   );
-  const names = new Set(texts.map(nameIn));
-  return names.size > 1 && !names.has('') ? texts : [text];
+  const names = new Set(texts.map(nameIn).filter(Boolean));
+  return names.size > 1 ? texts : [text];
 }

@@ -13,7 +13,12 @@ import {dropChatter} from './steps/dropChatter';
 import {dropHeading} from './steps/dropHeading';
 import {dropReferences} from './steps/dropReferences';
 import {keepTheRest} from './steps/keepTheRest';
-import {doubtIfSenders, dropSender, markSender} from './steps/sender';
+import {
+  doubtIfSenders,
+  dropSender,
+  markLetterhead,
+  markSender,
+} from './steps/sender';
 import {takeCod} from './steps/takeCod';
 import {takeLabels} from './steps/takeLabels';
 import {takeLocation} from './steps/takeLocation';
@@ -60,6 +65,7 @@ export function splitAddress(
   dropReferences(message);
   takeLabels(message);
   markSender(message);
+  markLetterhead(message);
   const writtenPhones = takePhones(message);
   const writtenPins = takePins(message, pins);
   const record = pins.find(writtenPins[0]?.value ?? '');

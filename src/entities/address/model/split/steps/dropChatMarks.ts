@@ -7,6 +7,7 @@ import {
   type Message,
   type Word,
 } from '../message';
+import {nameShapeOf} from '../nameShape';
 import {SEPARATOR, namesStreet} from '../phrases';
 import {isNumber} from '../wordKinds';
 
@@ -38,7 +39,7 @@ const CHAT_MARKS = [
 
 const AFTER_ITEM_NUMBER = /^ ?[.):\]-]/;
 const AFTER_INLINE_ITEM_NUMBER = /^(?:\)|\.)/;
-const AFTER_LONE_ITEM_NUMBER = /^(?:\)|\.\s)/;
+export const AFTER_LIST_NUMBER = /^(?:\)|\.\s)/;
 
 function mayNumberItem(word: Word): boolean {
   return startsLine(word)
@@ -69,9 +70,11 @@ function entryNumber({words}: Message): Word[] {
     first.index + 1,
     word => !SEPARATOR.test(word.before),
   );
-  return AFTER_LONE_ITEM_NUMBER.test(first.after) && !namesStreet(entry)
-    ? [first]
-    : [];
+  const mayBeHouse =
+    first.after.startsWith('.') &&
+    namesStreet(entry) &&
+    !nameShapeOf(entry)?.isClear;
+  return AFTER_LIST_NUMBER.test(first.after) && !mayBeHouse ? [first] : [];
 }
 
 /** Drops what the chat app or a list added: headers, times and item numbers. */

@@ -1,13 +1,6 @@
 import {doubtful, type CheckedField} from '../../checkedField';
 import {WELL_FORMED_PIN} from '../../checkPin';
-import {
-  isFree,
-  runsOf,
-  startsLine,
-  take,
-  type Message,
-  type Word,
-} from '../message';
+import {isFree, runsOf, take, type Message, type Word} from '../message';
 import {areParted, looksLikeAddress} from '../phrases';
 
 /** A PIN or a phone, with the words that it was read from. */
@@ -34,18 +27,24 @@ function fromBlocks(words: Word[]): Word[] {
   });
 }
 
-/** A shop's own slip has its address above "To", with no "From". */
-function letterhead(words: Word[]): Word[] {
-  const to = words.find(word => word.label === 'to' && startsLine(word));
-  const above = words.slice(0, to?.index ?? 0);
-  const hasPin = (part: Word[]): boolean =>
-    part.some(word => isFree(word) && WELL_FORMED_PIN.test(word.text));
-  return hasPin(above) && hasPin(words.slice(above.length)) ? above : [];
+function hasPin(words: Word[]): boolean {
+  return words.some(word => isFree(word) && WELL_FORMED_PIN.test(word.text));
+}
+
+/** A shop's own slip has its address above "To:", with no "From". */
+export function markLetterhead({words}: Message): void {
+  const to = words.findIndex(
+    word => word.role === 'label' && word.label === 'to' && word.after !== ' ',
+  );
+  const above = words.slice(0, Math.max(to, 0));
+  if (hasPin(above) && hasPin(words.slice(to))) {
+    above.forEach(word => (word.isSenders = true));
+  }
 }
 
 /** Marks the From block, unless it holds the only address in the message. */
 export function markSender({words}: Message): void {
-  const block = new Set([...letterhead(words), ...fromBlocks(words)]);
+  const block = new Set(fromBlocks(words));
   const rest = words.filter(word => isFree(word) && !block.has(word));
   if (block.size === 0 || looksLikeAddress(rest)) {
     for (const word of block) {

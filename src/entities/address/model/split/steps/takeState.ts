@@ -26,7 +26,7 @@ const LONGEST_SHORT_FORM = 3;
 const CODE_IN_CAPITALS = /^(?!OR)[A-Z]+$/;
 
 /** "India" on its own or after a place, but not in "Bank of India" or "Bharat Nagar". */
-function takeCountry(message: Message): void {
+export function takeCountry(message: Message): void {
   const phrases = freePhrases(message);
   const start = addressStart(phrases);
   for (const {words, leading, following} of mentionsOf(COUNTRY, phrases)) {
