@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import {MAX_MESSAGE_LENGTH} from '@/entities/address/model/split/message';
 import {
   DEFAULT_LABEL_OPTIONS as DEFAULTS,
   ITEM_TEXT_POSITIONS,
@@ -9,6 +10,7 @@ import {
   type Label,
   type Payment,
 } from '@/entities/label/model/label';
+import {addressTexts} from '@/entities/label/model/labelKit';
 import {
   MAX_OFFSET_MM,
   MAX_SCALE,
@@ -21,16 +23,24 @@ function numberBetween(min: number, max: number): v.GenericSchema<number> {
 }
 
 function paymentOf(
-  prepaid: boolean,
-  rupees?: number | null,
+  kind: Payment['kind'] | null,
+  rupees: number | null,
 ): Payment | undefined {
-  if (rupees) {
+  if (kind === 'cod' || rupees !== null) {
     return {kind: 'cod', rupees};
   }
-  return prepaid ? {kind: 'prepaid'} : undefined;
+  return kind ? {kind} : undefined;
 }
 
-const text = v.nullish(v.pipe(v.string(), v.trim()), '');
+const words = v.pipe(
+  v.string(),
+  v.maxLength(
+    MAX_MESSAGE_LENGTH,
+    `It is over ${MAX_MESSAGE_LENGTH} letters long`,
+  ),
+  v.trim(),
+);
+const text = v.nullish(words, '');
 const offset = v.nullish(numberBetween(-MAX_OFFSET_MM, MAX_OFFSET_MM), 0);
 const scale = v.nullish(numberBetween(MIN_SCALE, MAX_SCALE), 1);
 
@@ -49,26 +59,30 @@ const address = v.object({
 const addressRow = v.pipe(
   v.object({
     address,
-    codRupees: v.nullish(integerBetween(1, MAX_COD_RUPEES)),
-    prepaid: v.nullish(v.boolean(), false),
+    codRupees: v.nullish(integerBetween(1, MAX_COD_RUPEES), null),
+    payment: v.nullish(v.picklist(['prepaid', 'cod']), null),
     orderRef: text,
     note: text,
   }),
   v.check(
-    row => !(row.prepaid && row.codRupees),
+    row => addressTexts(row.address).some(Boolean),
+    'Its address is empty',
+  ),
+  v.check(
+    row => row.payment !== 'prepaid' || row.codRupees === null,
     'It cannot be both prepaid and COD',
   ),
   v.transform((row): Label => ({
     kind: 'address',
     snapshot: {...row.address, doubts: []},
-    payment: paymentOf(row.prepaid, row.codRupees),
+    payment: paymentOf(row.payment, row.codRupees),
     orderRef: row.orderRef,
     note: row.note,
   })),
 );
 
 const itemRow = v.pipe(
-  v.object({item: v.pipe(v.string(), v.trim(), v.nonEmpty('It is empty'))}),
+  v.object({item: v.pipe(words, v.nonEmpty('It is empty'))}),
   v.transform(({item}): Label => ({kind: 'item', text: item})),
 );
 
@@ -111,9 +125,8 @@ export function parsePrintJob(json: string): PrintJob {
   );
   if (!result.success) {
     const [issue] = result.issues;
-    throw new Error(
-      `The job is not valid at ${placeOf(issue)}. ${issue.message}.`,
-    );
+    const cause = issue.input === undefined ? 'It is missing' : issue.message;
+    throw new Error(`The job is not valid at ${placeOf(issue)}. ${cause}.`);
   }
   return result.output;
 }

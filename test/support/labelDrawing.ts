@@ -1,3 +1,4 @@
+import {drawLabel, drawReceiptLabel} from '@/entities/label/model/drawLabel';
 import {
   DEFAULT_LABEL_OPTIONS,
   type Label,
@@ -12,6 +13,7 @@ import {
   type Box,
   type Mark,
   type QrMark,
+  type Size,
   type TextMark,
 } from '@/shared/drawing/drawing';
 import type {Glyph, GlyphRun} from '@/shared/drawing/glyph';
@@ -86,6 +88,21 @@ export function findText(
   return [];
 }
 
+/** A size with endless height is receipt paper. */
+export async function drawAt(
+  label: Label,
+  size: Size,
+  options?: Partial<LabelOptions>,
+) {
+  const kit = await kitFor([label], options);
+  const {drawing, warnings} =
+    size.heightMm === Infinity
+      ? drawReceiptLabel(label, {...size, dotMm: 0.125}, kit)
+      : drawLabel(label, size, kit);
+  const find = (text: string) => findText(drawing, text, kit.typesetter);
+  return {drawing, warnings, find};
+}
+
 export function sizePtOf([mark]: TextMark[]): number {
   return Number(((mark?.emHeightMm ?? NaN) / MM_PER_PT).toFixed(3));
 }
@@ -104,4 +121,16 @@ export function isInside(inner: Box | null, outer: Box): boolean {
       inner.yMm + inner.heightMm - outer.yMm - outer.heightMm,
     ) < ROUNDING_MM
   );
+}
+
+/** Negative where the boxes overlap. */
+export function gapMm(a: Box | null, b: Box | null): number {
+  return a && b
+    ? Math.max(
+        a.xMm - b.xMm - b.widthMm,
+        b.xMm - a.xMm - a.widthMm,
+        a.yMm - b.yMm - b.heightMm,
+        b.yMm - a.yMm - a.heightMm,
+      )
+    : Infinity;
 }

@@ -26,8 +26,7 @@ const Marks = memo(function Marks({marks}: {marks: Mark[]}): ReactElement {
           <Image
             key={`${xMm} ${yMm}`}
             href={pictureUri(picture)}
-            x={xMm}
-            y={yMm}
+            transform={`translate(${xMm} ${yMm})`}
             width={widthMm}
             height={heightMm}
             preserveAspectRatio="none"

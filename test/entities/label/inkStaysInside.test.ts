@@ -10,10 +10,10 @@ import {
   DEFAULT_SHEET,
 } from '@/entities/sheet/model/builtInSheets';
 import {cellCount} from '@/entities/sheet/model/cells';
-import type {Box} from '@/shared/drawing/drawing';
 import {inkBox} from '@/shared/drawing/marks';
 import {qrModulesFor} from '@/shared/drawing/qrCode';
 import {
+  gapMm,
   isInside,
   kitFor,
   qrMark,
@@ -108,18 +108,6 @@ function forAnyLabel(check: (page: JobPage) => void): Promise<void> {
     check(drawJobPage(job, 0, await kitFor(job.labels, each.options)));
   });
   return fc.assert(property, {seed: 4, numRuns: 400});
-}
-
-/** Negative where the boxes overlap. */
-function gapMm(a: Box | null, b: Box | null): number {
-  return a && b
-    ? Math.max(
-        a.xMm - b.xMm - b.widthMm,
-        b.xMm - a.xMm - a.widthMm,
-        a.yMm - b.yMm - b.heightMm,
-        b.yMm - a.yMm - a.heightMm,
-      )
-    : Infinity;
 }
 
 it("keeps ink inside its cell and 6 mm from the page's edge", () =>

@@ -1,4 +1,4 @@
-import {drawLabel} from '@/entities/label/model/drawLabel';
+import {drawLabel, drawReceiptLabel} from '@/entities/label/model/drawLabel';
 import type {LabelOptions} from '@/entities/label/model/label';
 import type {Size} from '@/shared/drawing/drawing';
 import {itemLabel} from '../../../dev/samples/sampleShop';
@@ -72,6 +72,26 @@ it('warns when even the smallest type cannot hold the text', async () => {
   const {warnings} = await drawItem('Thank you so much '.repeat(20), STICKER);
 
   expect(warnings).toEqual([{kind: 'overflow'}]);
+});
+
+it('warns of a label that is nothing but emoji, and would be blank', async () => {
+  const {warnings} = await drawItem('🙏', STICKER);
+
+  expect(warnings).toEqual([{kind: 'missing-glyph', letters: ['🙏']}]);
+});
+
+it('shrinks a long note to 300 mm of receipt paper', async () => {
+  const note = itemLabel('Thank you so much '.repeat(11));
+  const kit = await kitFor([note], {itemTextPt: 72});
+
+  const {drawing, warnings} = drawReceiptLabel(
+    note,
+    {widthMm: 48, dotMm: 0.125},
+    kit,
+  );
+
+  expect(drawing.heightMm).toBeCloseTo(300, 0);
+  expect(warnings).toEqual([]);
 });
 
 it('carries From and an undistorted logo, but never a QR code', async () => {

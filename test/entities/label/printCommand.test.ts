@@ -73,6 +73,12 @@ it.each([
   [{rows: []}, 'nothing to print'],
   [{rows: [{item: 'Gift'}, {}]}, 'row 2, address'],
   [{rows: [{...ADDRESS_ROW, codRupees: 14.5}]}, 'row 1, codRupees'],
+  [{rows: [{address: {}}]}, 'row 1. Its address is empty'],
+  [{rows: [{item: 'x'.repeat(20_001)}]}, 'over 20000 letters'],
+  [
+    {rows: [{...ADDRESS_ROW, payment: 'prepaid', codRupees: 5}]},
+    'both prepaid and COD',
+  ],
   [{logo: 'job.json'}, 'not a readable PNG or JPG'],
 ])('refuses %j and writes nothing', async (changes, cause) => {
   await expect(run(changes)).rejects.toThrow(cause);

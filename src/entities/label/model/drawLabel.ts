@@ -5,11 +5,14 @@ import type {LabelKit} from './labelKit';
 import type {DrawnLabel} from './labelWarning';
 import {composeLabel} from './layout/composeLabel';
 import {formatFor, receiptFormatFor} from './layout/labelFormat';
+import type {LabelPart} from './layout/labelPart';
 
 /** The blank rim, which also forgives a printer that is slightly off. */
 const PADDING = {shareOfShortSide: 0.06, leastMm: 1, mostMm: 8};
 /** Above and below a receipt label. The printer's own margins pad its sides. */
 const RECEIPT_PADDING_MM = 2;
+/** A long note in large type would otherwise take metres of paper. */
+const MAX_RECEIPT_MM = 300;
 
 export interface LabelStock extends Size {
   /** A thermal printer's dot. The QR code's modules are then whole dots. */
@@ -47,9 +50,15 @@ export function drawReceiptLabel(
   {widthMm, dotMm}: {widthMm: number; dotMm: number},
   kit: LabelKit,
 ): DrawnLabel {
-  const area = {xMm: 0, yMm: RECEIPT_PADDING_MM, widthMm, heightMm: Infinity};
   const format = receiptFormatFor(widthMm);
-  const part = composeLabel(label, {area, format, hasFooter: true, dotMm}, kit);
+  function composeIn(heightMm: number): LabelPart {
+    const area = {xMm: 0, yMm: RECEIPT_PADDING_MM, widthMm, heightMm};
+    return composeLabel(label, {area, format, hasFooter: true, dotMm}, kit);
+  }
+
+  const mostMm = MAX_RECEIPT_MM - 2 * RECEIPT_PADDING_MM;
+  const natural = composeIn(Infinity);
+  const part = natural.heightMm <= mostMm ? natural : composeIn(mostMm);
   const lengthMm = part.heightMm + 2 * RECEIPT_PADDING_MM;
   const heightMm = Math.ceil(lengthMm / dotMm) * dotMm;
   const {marks, warnings} = part;

@@ -5,10 +5,6 @@ import type {LabelRoll} from './printer';
 /** About an ESC/POS band, so that one pace and one time limit suit both languages. */
 const PACKET_BYTES = 2048;
 
-function ascii(text: string): number[] {
-  return Array.from(text, letter => letter.charCodeAt(0));
-}
-
 /** Sizes are inches unless "mm" is written. */
 function millimetres(mm: number): string {
   return `${Number(mm.toFixed(1))} mm`;
@@ -23,11 +19,12 @@ export function encodeTspl(bitmap: Bitmap, roll: LabelRoll): Uint8Array[] {
     'CLS',
     `BITMAP 0,0,${bitmap.bytesPerRow},${bitmap.heightDots},0,`,
   ];
+  const encoder = new TextEncoder();
   const label = joinBytes([
-    ascii(opening.join('\r\n')),
+    encoder.encode(opening.join('\r\n')),
     // TSPL prints a 0 bit as black, the opposite of ESC/POS.
     bitmap.bits.map(byte => ~byte),
-    ascii('\r\nPRINT 1,1\r\n'),
+    encoder.encode('\r\nPRINT 1,1\r\n'),
   ]);
   return splitBytes(label, PACKET_BYTES);
 }

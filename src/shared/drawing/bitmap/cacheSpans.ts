@@ -1,7 +1,7 @@
 import type {Span} from './bitmap';
 
 /** A few megabytes, and several times what the letters of a long job need. */
-export const MAX_CACHED_SPANS = 200_000;
+const MAX_CACHED_SPANS = 200_000;
 
 type MakeSpans<Source> = (
   source: Source,

@@ -1,4 +1,5 @@
 import {picturePixels} from '../image/picturePixels';
+import {RGB_BYTES, type Pixels} from '../image/pixels';
 import type {Picture} from '../picture';
 import type {Span} from './bitmap';
 
@@ -19,8 +20,6 @@ const NEIGHBOURS = [
   {across: 1, down: 1, share: 1 / 16},
 ];
 
-type Pixels = ReturnType<typeof picturePixels>;
-
 interface Range {
   from: number;
   to: number;
@@ -38,8 +37,9 @@ function pixelRanges(pixels: number, dots: number): Range[] {
 function meanInk({widthPx, rgb}: Pixels, columns: Range, rows: Range): number {
   let brightness = 0;
   for (let y = rows.from; y < rows.to; y++) {
-    const end = (y * widthPx + columns.to) * 3;
-    for (let at = (y * widthPx + columns.from) * 3; at < end; at += 3) {
+    const start = (y * widthPx + columns.from) * RGB_BYTES;
+    const end = (y * widthPx + columns.to) * RGB_BYTES;
+    for (let at = start; at < end; at += RGB_BYTES) {
       brightness +=
         RED_SHARE * (rgb[at] ?? 0) +
         GREEN_SHARE * (rgb[at + 1] ?? 0) +

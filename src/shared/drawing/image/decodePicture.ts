@@ -25,7 +25,7 @@ function decodeJpeg(bytes: Uint8Array): Pixels {
 }
 
 function decodeOrThrow(bytes: Uint8Array): PictureReading {
-  const {type, width = 0, height = 0, orientation} = imageMeta(bytes);
+  const {type, width, height, orientation} = imageMeta(bytes);
   if ((type !== 'png' && type !== 'jpg') || width * height === 0) {
     return {kind: 'not-an-image'};
   }

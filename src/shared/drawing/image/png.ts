@@ -1,6 +1,7 @@
 import {decode, encodeLL, toRGBA8} from '@cantoo/pdf-lib/upng';
 import {onWhite, RGB_BYTES, type Pixels} from './pixels';
 
+const RGB_COLOUR_TYPE = 2;
 const ALPHA_CHANNELS = 0;
 const BITS_PER_CHANNEL = 8;
 const SIGNATURE_BYTES = 8;
@@ -28,6 +29,16 @@ function hasWholeChunks(buffer: ArrayBuffer): boolean {
   return false;
 }
 
+function rgbOf(image: ReturnType<typeof decode>): Uint8Array {
+  const {width, height, ctype, depth, tabs, data} = image;
+  // Every stored picture is plain RGB, and converting it would delay each first print.
+  if (ctype === RGB_COLOUR_TYPE && depth === BITS_PER_CHANNEL && !tabs.tRNS) {
+    return new Uint8Array(data).subarray(0, width * height * RGB_BYTES);
+  }
+  const [firstFrame = new ArrayBuffer(0)] = toRGBA8(image);
+  return onWhite(new Uint8Array(firstFrame));
+}
+
 /** Reads any colour type, depth and interlacing. Throws if the file is damaged. */
 export function decodePng(bytes: Uint8Array): Pixels {
   const buffer = ownBuffer(bytes);
@@ -35,12 +46,7 @@ export function decodePng(bytes: Uint8Array): Pixels {
     throw new Error('The PNG is cut short');
   }
   const image = decode(buffer);
-  const [firstFrame = new ArrayBuffer(0)] = toRGBA8(image);
-  return {
-    widthPx: image.width,
-    heightPx: image.height,
-    rgb: onWhite(new Uint8Array(firstFrame)),
-  };
+  return {widthPx: image.width, heightPx: image.height, rgb: rgbOf(image)};
 }
 
 export function encodePng({widthPx, heightPx, rgb}: Pixels): Uint8Array {

@@ -90,6 +90,6 @@ export async function createPdfFile(title: string): Promise<PdfFile> {
       node.set(PDFName.Resources, resources);
       node.set(PDFName.Contents, context.register(context.stream(content)));
     },
-    save: () => pdf.save({useObjectStreams: false, objectsPerTick: Infinity}),
+    save: () => pdf.save({useObjectStreams: false}),
   };
 }

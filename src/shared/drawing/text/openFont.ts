@@ -32,7 +32,7 @@ function stepsOf({command, args}: fontkit.PathCommand): OutlineStep[] {
 
 export function openFont(bytes: Uint8Array): ShapeWord {
   const font = fontkit.create(bytes);
-  if (font?.type !== 'TTF') {
+  if (font.type !== 'TTF') {
     throw new Error('A bundled font is not a TrueType file');
   }
   const emsPerUnit = 1 / font.unitsPerEm;

@@ -35,15 +35,19 @@ export function textWidthMm(
   return runWidthEm(typesetter[weight](text)) * sizePt * MM_PER_PT;
 }
 
-/** The style at its own size, or as much smaller as one line of this width needs. */
+/** The style at its own size, or smaller to stay on one line, down to `leastPt`. */
 export function shrunkToWidth(
   typesetter: Typesetter,
   text: string,
   style: TextStyle,
-  widthMm: number,
+  {widthMm, leastPt}: {widthMm: number; leastPt: number},
 ): TextStyle {
-  const share = Math.min(1, widthMm / textWidthMm(typesetter, text, style));
-  return {sizePt: style.sizePt * share, weight: style.weight};
+  const neededMm = textWidthMm(typesetter, text, style);
+  if (neededMm <= widthMm) {
+    return style;
+  }
+  const sizePt = Math.max((style.sizePt * widthMm) / neededMm, leastPt);
+  return {sizePt, weight: style.weight};
 }
 
 /** Places a run so that none of its ink is left of `leftMm`. */

@@ -131,7 +131,7 @@ export class TextColumn {
 
   private endLine(): void {
     const baselineMm = this.heightMm + this.ascentMm;
-    const spareMm = this.widthMm - this.lineWidthMm;
+    const spareMm = Math.max(this.widthMm - this.lineWidthMm, 0);
     let leftMm = spareMm * ALIGN_SHARES[this.shape.align ?? 'left'];
     for (const {run, emMm, widthMm} of this.line) {
       if (run.glyphs.length > 0) {

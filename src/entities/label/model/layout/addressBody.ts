@@ -3,7 +3,7 @@ import {cleanText} from '@/shared/drawing/text/cleanText';
 import type {AddressLabel} from '../label';
 import {addressTexts, type LabelKit} from '../labelKit';
 import type {LabelWarning} from '../labelWarning';
-import {cutAddress, FLOWS} from './addressPhrases';
+import {cutAddress, FLOWS, withoutImpliedState} from './addressPhrases';
 import {atLargestSize, withLeastCut} from './fitting';
 import type {LabelFormat} from './labelFormat';
 import {labelPart, type LabelPart} from './labelPart';
@@ -56,9 +56,10 @@ function setWhole(plans: ReceiverPlan[], format: LabelFormat): Fitted | null {
   return null;
 }
 
-/** Cuts the note first, and the address only once the note is gone. */
+/** Cuts the note, then the state, and only then the rest of the address. */
 function setCut(plan: ReceiverPlan, format: LabelFormat): SetReceiver {
-  const {note, address} = plan;
+  const {note} = plan;
+  const address = withoutImpliedState(plan.address);
   const withoutNote = {...plan, note: ''};
   return (
     withLeastCut([note], cut =>
@@ -88,7 +89,7 @@ export function setAddressBody(
     parcel: label,
     note: cleanText(label.note ?? ''),
     qr: null,
-    flow: 'run-on',
+    flow: 'at-words',
     sizePt: format.address.minPt,
   };
   const urls = qrUrlsFor(label.snapshot, kit);

@@ -6,12 +6,16 @@ import {commaParts} from '../commaParts';
 import type {Cut} from './fitting';
 
 /**
- * Lines break at the address's own commas. Run on, they break at any word,
- * which reads less well but wastes no room.
+ * From the easiest to read to the one that wastes least room: street, area and
+ * town each start a line; they run on and break at commas; they break at any word.
  */
-export type Flow = 'at-commas' | 'run-on';
+export const FLOWS = ['own-lines', 'at-commas', 'at-words'] as const;
+export type Flow = (typeof FLOWS)[number];
 
-export const FLOWS: Flow[] = ['at-commas', 'run-on'];
+/** Text that may break at any word. */
+export function wordPhrases(words: string, style: TextStyle): Phrase[] {
+  return wordsOf(words).map(text => ({text, style, separator: ' '}));
+}
 
 export function linePhrases(
   lines: string[],
@@ -19,9 +23,14 @@ export function linePhrases(
   flow: Flow,
 ): Phrase[] {
   const parts = lines.flatMap(commaParts);
-  return flow === 'at-commas'
-    ? parts.map(text => ({text, style, separator: ', '}))
-    : wordsOf(parts.join(', ')).map(text => ({text, style, separator: ' '}));
+  return flow === 'at-words'
+    ? wordPhrases(parts.join(', '), style)
+    : parts.map(text => ({text, style, separator: ', '}));
+}
+
+/** The PIN implies the state, which is therefore the first thing to go. */
+export function withoutImpliedState(address: AddressText): AddressText {
+  return address.pin ? {...address, state: ''} : address;
 }
 
 /** The PIN and the phone number are never cut. */

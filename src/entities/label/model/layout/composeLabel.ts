@@ -1,6 +1,7 @@
 import {cacheByObject} from '@/shared/drawing/cache';
 import type {Box, Mark, Size} from '@/shared/drawing/drawing';
 import {inkBox, shiftMarks, transformMarks} from '@/shared/drawing/marks';
+import {cleanText} from '@/shared/drawing/text/cleanText';
 import type {Typesetter} from '@/shared/drawing/text/typesetter';
 import type {Label} from '../label';
 import {addressTexts, labelTexts, type LabelKit} from '../labelKit';
@@ -14,6 +15,7 @@ import {EMPTY_PART, type LabelPart} from './labelPart';
 const ROUNDING_ERROR = 1e-6;
 /** Mukta has all of ASCII, so only other text needs checking. */
 const BEYOND_ASCII = /[^ -~]/;
+const SYMBOL = /\p{Symbol}/gu;
 
 /** Where a label's ink may go, and how it is set there. */
 export interface LabelSpace {
@@ -38,13 +40,18 @@ function footerFor({area, format}: LabelSpace, kit: LabelKit): LabelPart {
   return footer;
 }
 
+/** Emoji are dropped quietly, unless they are all that a text has. */
 function missingGlyphs(
   texts: string[],
   typesetter: Typesetter,
 ): LabelWarning[] {
   const missing = texts
     .filter(text => BEYOND_ASCII.test(text))
-    .flatMap(text => typesetter.regular(text).missing);
+    .flatMap(text =>
+      cleanText(text)
+        ? typesetter.regular(text).missing
+        : (text.match(SYMBOL) ?? []),
+    );
   const letters = [...new Set(missing)];
   return letters.length > 0 ? [{kind: 'missing-glyph', letters}] : [];
 }
@@ -55,23 +62,23 @@ function squeezeInto(room: Size, part: LabelPart): LabelPart {
   if (!ink) {
     return part;
   }
-  const leftMm = Math.min(ink.xMm, 0);
   const scale = Math.min(
-    room.widthMm / (ink.xMm + ink.widthMm - leftMm),
+    room.widthMm / (ink.xMm + ink.widthMm),
     room.heightMm / part.heightMm,
   );
   if (scale >= 1 - ROUNDING_ERROR) {
     return part;
   }
-  const shift = {shiftXmm: -leftMm * scale, shiftYmm: 0};
+  const shrink = {scaleX: scale, scaleY: scale, shiftXmm: 0, shiftYmm: 0};
+  // A QR code made smaller would no longer scan.
+  const marks = part.marks.filter(({kind}) => kind !== 'qr');
+  const lostQr: LabelWarning[] =
+    marks.length < part.marks.length ? [{kind: 'qr-left-out'}] : [];
   const others = part.warnings.filter(({kind}) => kind !== 'overflow');
   return {
-    marks:
-      scale > 0
-        ? transformMarks(part.marks, {scaleX: scale, scaleY: scale, ...shift})
-        : [],
+    marks: scale > 0 ? transformMarks(marks, shrink) : [],
     heightMm: part.heightMm * scale,
-    warnings: [{kind: 'overflow'}, ...others],
+    warnings: [{kind: 'overflow'}, ...lostQr, ...others],
   };
 }
 

@@ -7,7 +7,12 @@ import {TextColumn, type Phrase} from '@/shared/drawing/text/textColumn';
 import type {Typesetter} from '@/shared/drawing/text/typesetter';
 import {formatPhone} from '@/shared/lib/format';
 import {addressTexts, type LabelKit} from '../labelKit';
-import {cutAddress, linePhrases, type Flow} from './addressPhrases';
+import {
+  cutAddress,
+  linePhrases,
+  withoutImpliedState,
+  type Flow,
+} from './addressPhrases';
 import {atLargestSize, withLeastCut} from './fitting';
 import {RULE_MM, type LabelFormat} from './labelFormat';
 import {EMPTY_PART, labelPart, type LabelPart} from './labelPart';
@@ -49,7 +54,7 @@ function setFrom(
     separator: '',
   };
   const paragraphs =
-    flow === 'run-on' ? [[heading, ...details]] : [[heading], details];
+    flow === 'own-lines' ? [[heading], details] : [[heading, ...details]];
   paragraphs.forEach(phrases => column.addParagraph(phrases));
   return column;
 }
@@ -58,14 +63,14 @@ function within(lineCount: number, column: TextColumn): TextColumn | null {
   return column.lineCount <= lineCount ? column : null;
 }
 
-/** Saves lines for the receiver. The state goes first, since the PIN implies it. */
+/** Takes as few lines as it can, to leave them for the receiver. */
 function fitFrom(from: AddressText, room: FromRoom): LabelPart {
   const {from: range, fromLineCounts} = room.format;
-  const brief = from.pin ? {...from, state: ''} : from;
+  const brief = withoutImpliedState(from);
   for (const lineCount of fromLineCounts) {
     for (const version of [from, brief]) {
       const column = atLargestSize(range, sizePt =>
-        within(lineCount, setFrom(version, room, sizePt, 'at-commas')),
+        within(lineCount, setFrom(version, room, sizePt, 'own-lines')),
       );
       if (column) {
         return labelPart(column);
@@ -75,7 +80,7 @@ function fitFrom(from: AddressText, room: FromRoom): LabelPart {
   const setTightly = (version: AddressText): TextColumn | null =>
     within(
       Math.max(...fromLineCounts),
-      setFrom(version, room, range.minPt, 'run-on'),
+      setFrom(version, room, range.minPt, 'at-words'),
     );
   const whole = setTightly(brief);
   if (whole) {

@@ -14,6 +14,9 @@ const SHARE_ABOVE: Record<ItemTextPosition, number> = {
   bottom: 1,
 };
 
+/** Large type that runs right up to the label's rim looks cramped. */
+const SIDE_SPACE_SHARE = 0.04;
+
 /** Text at the seller's size. What is too big wraps at its spaces and shrinks. */
 export function setItemBody(
   {text}: ItemLabel,
@@ -21,10 +24,11 @@ export function setItemBody(
   {typesetter, options}: LabelKit,
 ): LabelPart {
   const range = {minPt: MIN_ADDRESS_PT, maxPt: options.itemTextPt};
+  const sideMm = room.widthMm * SIDE_SPACE_SHARE;
 
   function set(shown: string, sizePt: number): TextColumn {
     const column = new TextColumn(typesetter, {
-      widthAt: () => room.widthMm,
+      widthAt: () => room.widthMm - 2 * sideMm,
       align: 'centre',
     });
     column.addText(shown, {sizePt, weight: 'bold'});
@@ -51,7 +55,7 @@ export function setItemBody(
   const spareMm = Number.isFinite(room.heightMm) ? room.heightMm - heightMm : 0;
   const topMm = Math.max(spareMm, 0) * SHARE_ABOVE[options.itemTextPos];
   return {
-    marks: shiftMarks(marks, 0, topMm),
+    marks: shiftMarks(marks, sideMm, topMm),
     heightMm: topMm + heightMm,
     warnings: whole ? [] : [{kind: 'overflow'}],
   };

@@ -14,7 +14,7 @@ const TALL_MIN_ASPECT = 0.85;
 /** The largest address type, in points for each mm of width and of height. */
 const WIDE_PT_PER_MM = {width: 0.19, height: 0.34};
 const TALL_PT_PER_MM = {width: 0.25, height: 0.2};
-const MAX_ADDRESS_PT = 30;
+const MAX_ADDRESS_PT = 34;
 
 /** Holds 41 modules, enough for a street, a town and a PIN. */
 const SMALL_LABEL_QR_MM = 17.5;

@@ -4,13 +4,14 @@ import {shrunkToWidth, type TextStyle} from '@/shared/drawing/text/setLine';
 import type {Phrase, TextColumn} from '@/shared/drawing/text/textColumn';
 import type {Typesetter} from '@/shared/drawing/text/typesetter';
 import {formatPhone} from '@/shared/lib/format';
-import {linePhrases, type Flow} from './addressPhrases';
+import {linePhrases, wordPhrases, type Flow} from './addressPhrases';
 import {MIN_ADDRESS_PT} from './labelFormat';
 import type {Parcel} from './paymentBox';
 import type {QrPlan} from './qrPlan';
 
-/** Multiples of the address's type size. A long name gives up its extra size first. */
-const NAME_SIZE = {most: 1.35, least: 1.1};
+/** Multiples of the address's type size. */
+const NAME_SIZE = 1.35;
+const LEAST_BOLD_SIZE = 1.1;
 const SMALL_PRINT_SIZE = 0.65;
 
 /** One way to set the receiver's part of a label, which may or may not fit. */
@@ -41,15 +42,24 @@ export function smallPrint(addressPt: number): TextStyle {
   return {sizePt, weight: 'regular'};
 }
 
+/** Bold and larger than the address. A crowded label gives up most of the extra size. */
+export function standOut(plan: ReceiverPlan, size: number): TextStyle {
+  const multiple = plan.flow === 'at-words' ? LEAST_BOLD_SIZE : size;
+  return {sizePt: plan.sizePt * multiple, weight: 'bold'};
+}
+
 function addName(column: TextColumn, plan: ReceiverPlan): void {
   const {name} = plan.address;
-  const largest: TextStyle = {
-    sizePt: plan.sizePt * NAME_SIZE.most,
-    weight: 'bold',
-  };
-  const oneLine = shrunkToWidth(plan.typesetter, name, largest, column.widthMm);
-  const sizePt = Math.max(oneLine.sizePt, plan.sizePt * NAME_SIZE.least);
-  column.addParagraph(linePhrases([name], {sizePt, weight: 'bold'}, 'run-on'));
+  const style = shrunkToWidth(
+    plan.typesetter,
+    name,
+    standOut(plan, NAME_SIZE),
+    {
+      widthMm: column.widthMm,
+      leastPt: plan.sizePt * LEAST_BOLD_SIZE,
+    },
+  );
+  column.addParagraph(wordPhrases(name, style));
 }
 
 /** The name, the street and the town, with `ending` following on from the state. */
@@ -64,7 +74,7 @@ export function addAddress(
     linePhrases(lines, {sizePt: plan.sizePt, weight: 'regular'}, plan.flow);
 
   addName(column, plan);
-  if (plan.flow === 'run-on') {
+  if (plan.flow !== 'own-lines') {
     column.addParagraph([...phrasesOf(line1, line2, city, state), ...ending]);
     return;
   }
@@ -76,6 +86,6 @@ export function addAddress(
 export function addNote(column: TextColumn, plan: ReceiverPlan): void {
   if (plan.note) {
     const style = smallPrint(plan.sizePt);
-    column.addParagraph(linePhrases([`Note: ${plan.note}`], style, 'run-on'));
+    column.addParagraph(wordPhrases(`Note: ${plan.note}`, style));
   }
 }

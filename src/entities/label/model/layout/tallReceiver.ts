@@ -35,11 +35,8 @@ function drawPinRow(plan: ReceiverPlan): Drawing {
   const column = new TextColumn(typesetter, {widthAt: () => widthMm});
 
   function addOnOneLine(text: string, style: TextStyle): void {
-    const fittedPt = shrunkToWidth(typesetter, text, style, widthMm).sizePt;
-    column.addText(text, {
-      ...style,
-      sizePt: Math.max(fittedPt, MIN_ADDRESS_PT),
-    });
+    const line = {widthMm, leastPt: MIN_ADDRESS_PT};
+    column.addText(text, shrunkToWidth(typesetter, text, style, line));
   }
 
   if (address.pin && hasCaptions(plan)) {

@@ -5,6 +5,7 @@ import {
   addAddress,
   addNote,
   phoneText,
+  standOut,
   type ReceiverPlan,
   type SetReceiver,
 } from './receiver';
@@ -24,7 +25,7 @@ export function setWideReceiver(plan: ReceiverPlan): SetReceiver {
 
   const pin: Phrase = {
     text: address.pin,
-    style: {sizePt: sizePt * PIN_SIZE, weight: 'bold'},
+    style: standOut(plan, PIN_SIZE),
     separator: ' ',
   };
   const phone: Phrase = {
@@ -32,11 +33,11 @@ export function setWideReceiver(plan: ReceiverPlan): SetReceiver {
     style: {sizePt, weight: 'regular'},
     separator: ' · ',
   };
-  if (plan.flow === 'run-on') {
-    addAddress(column, plan, [pin, phone]);
-  } else {
+  if (plan.flow === 'own-lines') {
     addAddress(column, plan, [pin]);
     column.addParagraph([phone]);
+  } else {
+    addAddress(column, plan, [pin, phone]);
   }
   addNote(column, plan);
 
