@@ -11,7 +11,7 @@ export function bitmapOfRows(bits: Uint8Array, bytesPerRow: number): Bitmap {
   return {widthDots: bytesPerRow * 8, heightDots, bytesPerRow, bits};
 }
 
-export function isBlack(bitmap: Bitmap, x: number, y: number): boolean {
+function isBlack(bitmap: Bitmap, x: number, y: number): boolean {
   const byte = bitmap.bits[y * bitmap.bytesPerRow + Math.floor(x / 8)] ?? 0;
   return (byte & (0x80 >> (x % 8))) !== 0;
 }
