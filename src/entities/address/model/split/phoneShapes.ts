@@ -14,12 +14,18 @@ export const MOST_PHONE_GROUPS = 12;
 const MOBILE = /^(?:0{0,2}91)?0?[6-9]\d{9}$/;
 const MOBILE_AFTER_PLUS = /^910?[6-9]\d{9}$/;
 /** Groups are joined by spaces here: an area code, then a number that starts with 2 to 6. */
-const AREA_CODE_THEN_NUMBER =
-  /^(?:0\d{2,4} [2-6]\d{5,7}|(?:91 )?0?(?:79|80) [2-6]\d{3} ?\d{4}|0\d{3} [2-4]\d\d \d{4}|91 \d{3} [2-4]\d{6})$/;
-const LANDLINE = /^(?:91|0)[1-5]\d{9}$/;
-/** Large cities whose area codes start as a mobile does. */
-const CITY_LANDLINE =
-  /^0(?:(?:79|80)[2-4]\d|(?:612|651|674|712|731|755|821|824|832|866|891)2)\d{6}$/;
+const GROUPED_LANDLINES = [
+  /^0\d{2,4} [2-6]\d{5,7}$/,
+  /^0\d{3} [2-4]\d\d \d{4}$/,
+  /^91 \d{3} [2-4]\d{6}$/,
+  /^(?:91 )?0?(?:79|80) [2-6]\d{3} ?\d{4}$/,
+];
+const LANDLINES = [
+  /^(?:91|0)[1-5]\d{9}$/,
+  // Large cities whose area codes start as a mobile does.
+  /^0(?:79|80)[2-4]\d{7}$/,
+  /^0(?:612|651|674|712|731|755|821|824|832|866|891)2\d{6}$/,
+];
 /** Written without a plus: any code after 00, or that of Britain, Nepal or a Gulf state. */
 const FOREIGN_PREFIX = /^00(?!91)[1-9]|^(?:44 7|977 9|(?:966|971) 5)/;
 
@@ -44,10 +50,10 @@ export function isForeign(groups: Word[]): boolean {
 /** "080 2345 6789" has the digits of a mobile, so only its grouping gives it away. */
 export function isLandline(groups: Word[]): boolean {
   const digits = digitsOf(groups);
+  const grouped = spaced(groups);
   return (
-    AREA_CODE_THEN_NUMBER.test(spaced(groups)) ||
-    LANDLINE.test(digits) ||
-    CITY_LANDLINE.test(digits)
+    GROUPED_LANDLINES.some(shape => shape.test(grouped)) ||
+    LANDLINES.some(shape => shape.test(digits))
   );
 }
 

@@ -12,7 +12,7 @@ import {
   type Run,
   type Word,
 } from './message';
-import {nameShapeOf} from './nameShape';
+import {nameShapeOf} from './name/nameShape';
 import {areParted, looksLikeAddress, textOf} from './phrases';
 import {splitAddress} from './splitAddress';
 import {AFTER_LIST_NUMBER, dropChatMarks} from './steps/dropChatMarks';
@@ -27,6 +27,13 @@ import {takeCountry} from './steps/takeState';
 import {isNumber} from './wordKinds';
 
 type Part = 'name' | 'street' | 'pin' | 'phone';
+
+interface Line {
+  first: Word;
+  parts: Part[];
+  /** The parts of the paragraph that it opens, if it opens one. */
+  opens: Part[];
+}
 
 /** Lines that belong to one person. */
 interface Block {
@@ -97,47 +104,51 @@ function startsParagraph(word: Word): boolean {
   );
 }
 
-/** Where each person's address starts in the clean text, after the first. */
-function laterStarts(message: Message): number[] {
+/** A paragraph that opens with what the address above lacks may belong to it. */
+function paragraphStartsNext({parts}: Block, paragraph: Part[]): boolean {
+  const [lead] = paragraph;
+  return (
+    lead === 'name' ||
+    (lead !== undefined && parts.has(lead) && isWhole(new Set(paragraph)))
+  );
+}
+
+/** Inside a paragraph, the next address starts the way this one did. */
+function lineStartsNext({parts}: Block, [lead]: Part[]): boolean {
+  const [blockLead] = parts;
+  return lead === blockLead && lead !== 'street' && parts.has('pin');
+}
+
+function readLines({words}: Message): Line[] {
+  return runsOf(words, (_, word) => startsParagraph(word)).flatMap(
+    paragraph => {
+      const lines = runsOf(paragraph, (_, word) => startsLine(word)).map(
+        line => ({first: line[0], parts: partsOf(line)}),
+      );
+      const allParts = lines.flatMap(line => line.parts);
+      return lines.map((line, position) => ({
+        ...line,
+        opens: position === 0 ? allParts : [],
+      }));
+    },
+  );
+}
+
+function findBlocks(message: Message): Block[] {
   let block: Block = {start: 0, parts: new Set()};
   const blocks = [block];
-  const startBlockAt = ([first]: Run): void => {
-    if (isWhole(block.parts)) {
-      block = {
-        start: message.text.lastIndexOf('\n', first.start) + 1,
-        parts: new Set(),
-      };
+  for (const {first, parts, opens} of readLines(message)) {
+    if (
+      isWhole(block.parts) &&
+      (paragraphStartsNext(block, opens) || lineStartsNext(block, parts))
+    ) {
+      const start = message.text.lastIndexOf('\n', first.start) + 1;
+      block = {start, parts: new Set()};
       blocks.push(block);
     }
-  };
-
-  for (const paragraph of runsOf(message.words, (_, word) =>
-    startsParagraph(word),
-  )) {
-    const lines = runsOf(paragraph, (_, word) => startsLine(word)).map(
-      words => ({words, parts: partsOf(words)}),
-    );
-    const allParts = lines.flatMap(line => line.parts);
-    const [first] = allParts;
-    // A paragraph that opens with what the address above lacks may belong to it.
-    const isAnother =
-      first && block.parts.has(first) && isWhole(new Set(allParts));
-    if (first === 'name' || isAnother) {
-      startBlockAt(paragraph);
-    }
-    for (const {words, parts} of lines) {
-      // Inside a paragraph, the next address starts the way this one did.
-      const [lead] = block.parts;
-      if (parts[0] === lead && lead !== 'street' && block.parts.has('pin')) {
-        startBlockAt(words);
-      }
-      parts.forEach(part => block.parts.add(part));
-    }
+    block.parts = new Set([...block.parts, ...parts]);
   }
-  return blocks
-    .slice(1)
-    .filter(({parts}) => isWhole(parts))
-    .map(({start}) => start);
+  return blocks.filter(({parts}) => isWhole(parts));
 }
 
 function nameIn(text: string): string {
@@ -152,7 +163,9 @@ export function separateAddresses(text: string): string[] {
   }
   const message = readMessage(text);
   takeAllButNamesAndStreets(message);
-  const cuts = laterStarts(message).map(start => message.origins[start]);
+  const cuts = findBlocks(message)
+    .slice(1)
+    .map(block => message.origins[block.start]);
   if (cuts.length === 0) {
     return [text];
   }

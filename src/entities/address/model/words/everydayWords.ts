@@ -33,11 +33,11 @@ export const EVERYDAY_WORDS = `
   most enough such even ago ahead along among between during except through without upon into onto
   minutes hour year years date holiday holidays vacation trip party event occasion festive season
   greetings wishes congrats congratulations blessings cheers bye query question answer problem issue
-  doubt reason option choice sample catalogue catalog brand model type material fabric pattern
+  doubt reason option choice sample catalogue catalog brand model material fabric pattern
   weight length width stitching stitched unstitched handmade organic homemade fresh pure original
   wholesale retail bulk dealer reseller giveaway winner contest review feedback website app chat
   group channel profile account notification missed encrypted tap learn search typing cart
-  checkout summary subtotal method mode standard estimated arriving proceed continue submit apply
+  checkout summary subtotal method mode estimated arriving proceed continue submit apply
   manager principal director officer secretary incharge admin staff
   do co set royal golden silver referred recommended suggested
   advocate consultant physician surgeon designer architect engineer accountant chartered executive

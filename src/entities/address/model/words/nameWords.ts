@@ -31,10 +31,9 @@ export const SHOP_WORDS = `
 
 /** "Send it to my sister Asha Rao", "this is Asha Rao". */
 export const WORDS_BEFORE_NAME = `
-  am im is its myself self regards
+  am im is its myself self regards contact
   sister brother mother mom father dad wife husband son daughter friend cousin aunt uncle law
   behen behan dost beti beta mummy papa मैं बहन भाई बेटी बेटे दोस्त
-  contact
 `;
 
 /** "Asha Rao here", "Asha Rao ko bhej do". */
@@ -43,8 +42,7 @@ export const WORDS_AFTER_NAME = 'here this ko ke hu hun hoon bol को के �
 /** Words that often come straight after the name of a neighbourhood or a village. */
 export const WORDS_AFTER_PLACE = `
   sector sec phase block pocket ward gali lane street tower wing post po ps via tehsil teh taluk
-  taluka tal district dist distt सेक्टर वार्ड गली पोस्ट तहसील जिला
-  tk tq dt moh
+  taluka tal district tk tq dist distt dt moh सेक्टर वार्ड गली पोस्ट तहसील जिला
 `;
 
 /** The last word of a firm's name when its trade comes first: "Book Depot", but not "Bus Depot". */

@@ -35,18 +35,18 @@ export const TALK_WORDS = `
   है हैं हूं था थी रहा रही रहे मेरा मेरी मेरे मुझे मैं मैंने हम हमारा हमें आप आपका आपको अपना यह ये यही यहां इस इसे इसी
   क्या कब कैसे कितना कितने नहीं हां ठीक अच्छा जल्दी अभी आज पहले बाद लेकिन सिर्फ जरूर गलत सही पते
   सीओडी पार्सल ऑर्डर आर्डर पेमेंट भुगतान पैसे रुपये रुपए डिलीवरी कूरियर कॉल सामान जानकारी विवरण पाठवा आहे माझा
-  contact thankq thanq tnx thks plss pleasee okey okk sending sends sendme dispatching delivering
+  contact thankq thanq tnx thks pleasee okey sends sendme dispatching delivering
   requesting request requested advise suggest prefer preferred preferably expecting expected expect
   getting going giving taking looking asking wondering trying hoping leaving travelling wanna gonna
   havent hasnt wasnt couldnt wouldnt shouldnt shes hes theyre weve youll lets something anything
   nothing everything whenever whether however although unless since while ensure verify acknowledge
-  bhejdijiye bhejdiya bhejde bhejwa bhejiyo bhj bhjna bhjdo bhejoge bhejogi karwa karva kardena krdena
+  bhejdijiye bhejdiya bhejwa bhejiyo bhj bhjna bhjdo bhejoge bhejogi karwa karva kardena krdena
   karunga karungi karega karoge dunga dungi dega degi denge dijie dijiyee lagega lagenge chalega sakte
   sakta sakti milna aana ayegi aayegi jayegi pahuncha pohoch maine mene humne hume hamein mujhko muje
   tumhara aapke aapki apko apke apki uski uske unki unke iske iski isme usme kaha kyun kyunki kaun jaise
   pasand zaruri jaruri turant jldi yhi rha rhi rhe pathva pathwa pathav aahe ahe majha maza mokli
   moklo mokalo aapjo che chhe anuppunga anupunga pannunga pampandi cheyandi kalisi ayakkamo pathiye
-  दीजिएगा करिए करिये करवा देंगे दूंगा दूंगी होगी मिलेगी आएगी जाएगी पहुंचा पहुंच सकते सकता सकती लगेगा चाहिये
+  करिए करिये करवा देंगे दूंगा दूंगी होगी मिलेगी आएगी जाएगी पहुंचा पहुंच सकते सकता सकती लगेगा चाहिये
   आपके आपकी अपने उनका उसका इसका इसको क्यों कहां तुरंत जरूरी पसंद लिखना लिखिए शीघ्र कष्ट निवेदन भवदीय सादर
   nomoshkar namaskaar salaam adaab nandri nanni dhonnobad namah namaha नमः
   வணக்கம் நன்றி அனுப்புங்க అండి నమస్తే నమస్కారం ధన్యవాదాలు పంపండి ನಮಸ್ಕಾರ ಧನ್ಯವಾದ ಕಳುಹಿಸಿ നമസ്കാരം നന്ദി

@@ -7,7 +7,7 @@ import {
   type Message,
   type Word,
 } from '../message';
-import {nameShapeOf} from '../nameShape';
+import {nameShapeOf} from '../name/nameShape';
 import {SEPARATOR, namesStreet} from '../phrases';
 import {isNumber} from '../wordKinds';
 

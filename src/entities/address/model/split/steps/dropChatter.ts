@@ -1,7 +1,13 @@
 import {CITIES} from '../../cities';
 import {STATES} from '../../states';
 import type {LabelKind} from '../../words/labelWords';
-import {bodyOf, isAfterEnd, isInside, leadsInto, type Body} from '../body';
+import {
+  bodyOf,
+  isAfterEnd,
+  isInside,
+  leadsInto,
+  type Body,
+} from '../chatter/body';
 import {
   endsLine,
   isFree,
@@ -20,7 +26,7 @@ import {
   namesStreet,
   textOf,
 } from '../phrases';
-import {talkIn} from '../talkIn';
+import {talkIn} from '../chatter/talkIn';
 import {
   isAddressWord,
   isNumber,
@@ -145,10 +151,10 @@ function isIdle(phrase: Run, body: Body): boolean {
   }
   const isAnswer = label !== null && ANSWER_LABELS.includes(label);
   // "502 Blue Bells" just above the street is a house.
-  const isOrder =
-    hasGoods &&
-    phrase.some(isNumber) &&
-    !(leadsInto(body, phrase) && phrase.some(isProper));
+  const mayBeHouse =
+    leadsInto(body, phrase) &&
+    (phrase.some(isProper) || lastOf(phrase).kind === 'everyday');
+  const isOrder = hasGoods && phrase.some(isNumber) && !mayBeHouse;
   return (
     !isAnswer &&
     !isInside(body, phrase) &&

@@ -1,5 +1,6 @@
 import {take, type Message, type Run} from '../message';
-import {isRelationAt, nameShapeOf} from '../nameShape';
+import {isRelationAt} from '../name/nameParts';
+import {nameShapeOf} from '../name/nameShape';
 import {freePhrases, isHouseNumber, looksLikeAddress} from '../phrases';
 
 /** Above the name stand a form's title, the goods or "HOME", unless the address itself does. */

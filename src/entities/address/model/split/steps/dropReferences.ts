@@ -18,15 +18,24 @@ import {SEPARATOR} from '../phrases';
 import {isNumber} from '../wordKinds';
 
 const EMAIL_OR_UPI_ID = /(?<![\w.+])[\w.+]{0,64}@[a-z][\w.-]*/gi;
-const PRICE =
-  /₹ ?\d+(?:,\d{2,3}\b)*|\b\d{1,6}(?:,\d{2,3}){0,2} ?(?:\/-|₹|rupees|रुप[येए]+|rs\b(?!\.? ?(?:puram|road|nagar)))/gi;
-const NAMED_AFTERWARDS =
-  /\b\d+ (?:is (?:my|the) (?:order|otp|ref|trans|txn|utr|invoice)|(?:se|pe|par) (?:payment|gpay|paise))/gi;
-const PAYEE =
-  /\b(?:(?:paid|payment|transferred)[a-z\d ]{0,20} to|a\/c[a-z .:-]{0,9}) ?\d{10,}/gi;
-/** "#482915", Speed Post's "EM123456789IN", and a courier's code on a line of its own. */
-const PARCEL_CODE =
-  /(?<=^|, )#\d{6,}|\b[A-Z]{2}\d{9}IN\b|^(?!PH|MO|MB|TEL|CELL|CALL|NO|WA)[A-Z]{2,5}\d{10,}$/gm;
+const PRICES = [
+  /₹ ?\d+(?:,\d{2,3}\b)*/g,
+  /\b\d{1,6}(?:,\d{2,3}){0,2} ?(?:\/-|₹|rupees|रुपये|रुपए)/gi,
+  /\b\d{1,6}(?:,\d{2,3}){0,2} ?rs\b(?!\.? ?(?:puram|road|nagar))/gi,
+];
+const NUMBERS_IN_SENTENCES = [
+  /\b\d+ is (?:my|the) (?:order|otp|ref|trans|txn|utr|invoice)/gi,
+  /\b\d+ (?:se|pe|par) (?:payment|gpay|paise)/gi,
+  /\b(?:paid|payment|transferred)[a-z\d ]{0,20} to \d{10,}/gi,
+  /\ba\/c[a-z .:-]{0,10}\d{10,}/gi,
+];
+const PARCEL_CODES = [
+  /(?<=^|, )#\d{6,}/gm,
+  // Speed Post's EM123456789IN.
+  /\b[A-Z]{2}\d{9}IN\b/g,
+  // A courier's code on a line of its own, unless its letters label a phone.
+  /^(?!PH|MO|MB|TEL|CELL|CALL|NO|WA)[A-Z]{2,5}\d{10,}$/gm,
+];
 /** The marks inside a code such as "INV-24/0815" or an amount such as "1,450.00". */
 const INSIDE_CODE = /^[-/_.,]?$/;
 
@@ -104,7 +113,7 @@ export function dropReferences(message: Message): void {
       take(referenceFrom(words, word), 'dropped');
     }
   }
-  for (const pattern of [PRICE, NAMED_AFTERWARDS, PAYEE, PARCEL_CODE]) {
+  for (const pattern of [...PRICES, ...NUMBERS_IN_SENTENCES, ...PARCEL_CODES]) {
     takeMatches(message, pattern, 'dropped');
   }
 }

@@ -1,4 +1,5 @@
-import {labelAt, type FormLabel} from '../labelAt';
+import {isUsedAsLabel} from '../label/isUsedAsLabel';
+import {readLabel, type FormLabel} from '../label/readLabel';
 import {
   isFree,
   lastOf,
@@ -14,8 +15,8 @@ function findLabels(message: Message): FormLabel[] {
   let next = 0;
   for (const word of message.words) {
     const label =
-      word.index >= next && isFree(word) ? labelAt(message, word) : null;
-    if (label) {
+      word.index >= next && isFree(word) ? readLabel(message, word) : null;
+    if (label && isUsedAsLabel(message, label)) {
       labels.push(label);
       next = lastOf(label.words).index + 1;
     }

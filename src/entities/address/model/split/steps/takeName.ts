@@ -3,7 +3,7 @@ import {keyOf} from '../../lexicon';
 import type {PlaceTest} from '../../pinDirectory';
 import type {LabelKind} from '../../words/labelWords';
 import {
-  endsLine,
+  fillsLine,
   isFree,
   lastOf,
   take,
@@ -16,9 +16,9 @@ import {
   namesAmongLines,
   namesInTalk,
   openingNames,
-} from '../nameCandidates';
-import {hasUnclearEdge} from '../nameEdges';
-import type {NameShape} from '../nameShape';
+} from '../name/nameCandidates';
+import {hasUnclearEdge} from '../name/nameEdges';
+import type {NameShape} from '../name/nameShape';
 import {freePhrases, printedTextOf, textOf} from '../phrases';
 
 const NOT_NAME_LABELS: (LabelKind | null)[] = [
@@ -29,8 +29,25 @@ const NOT_NAME_LABELS: (LabelKind | null)[] = [
   'surname',
 ];
 
-function isBelowPin({words}: Message, shape: NameShape): boolean {
-  return words.slice(0, shape.words[0].index).some(word => word.role === 'pin');
+/** Names that are known by where they stand. An answer to "Name:" makes most of them needless. */
+function namesByPosition(
+  message: Message,
+  phrases: Run[],
+  answer?: NameShape,
+): NameShape[] {
+  const opening = openingNames(message, phrases);
+  if (!answer) {
+    return [
+      ...opening,
+      ...closingNames(message, phrases),
+      ...namesAmongLines(phrases),
+    ];
+  }
+  // Below a whole address, "Name" may ask what to print on the goods.
+  const above = message.words.slice(0, answer.words[0].index);
+  return above.some(word => word.role === 'pin')
+    ? opening.filter(({words}) => words[0].label === null && fillsLine(words))
+    : [];
 }
 
 /** Clear names first, and a labelled one before any other. */
@@ -40,23 +57,10 @@ function findCandidates(message: Message, isPlace: PlaceTest): NameShape[] {
   );
   const labelled = labelledNames(message, phrases);
   const answer = labelled.find(shape => shape.isClear);
-  const opening = openingNames(message, phrases);
-  // Below a whole address, "Name" may ask what to print on the goods.
-  const placed = answer
-    ? opening.filter(
-        ({words}) =>
-          words[0].label === null &&
-          endsLine(lastOf(words)) &&
-          isBelowPin(message, answer),
-      )
-    : [
-        ...opening,
-        ...closingNames(message, phrases),
-        ...namesAmongLines(phrases),
-      ];
-  const unlabelled = [...placed, ...namesInTalk(message)].filter(
-    ({words}) => !isPlace(textOf(words)),
-  );
+  const unlabelled = [
+    ...namesByPosition(message, phrases, answer),
+    ...namesInTalk(message),
+  ].filter(({words}) => !isPlace(textOf(words)));
   const all = [...labelled, ...unlabelled];
   return [
     ...all.filter(shape => shape.isClear),

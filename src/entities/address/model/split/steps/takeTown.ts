@@ -62,26 +62,26 @@ function soundsLike(key: string, town: string): boolean {
   return sound.length > 2 && soundOf(key) === sound;
 }
 
+function isBeforeStateOrPin(message: Message, phrase: Run): boolean {
+  const after = wordAfter(message, phrase);
+  // The number of a form's next item may stand between.
+  const isItemNumber = after?.role === 'dropped' && isNumber(after);
+  const next = isItemNumber ? wordAfter(message, [after]) : after;
+  return (
+    next?.role === 'pin' ||
+    next?.role === 'place' ||
+    next?.label === 'pin' ||
+    next?.label === 'state'
+  );
+}
+
 /** A town that no list knows is the last name before the state or the PIN. */
 function townByPosition(
   message: Message,
   phrases: Run[],
   record?: PinRef,
 ): Town | undefined {
-  const phrase = phrases.find(each => {
-    const after = wordAfter(message, each);
-    // The number of a form's next item may stand between.
-    const next =
-      after?.role === 'dropped' && isNumber(after)
-        ? wordAfter(message, [after])
-        : after;
-    return (
-      next?.role === 'pin' ||
-      next?.role === 'place' ||
-      next?.label === 'pin' ||
-      next?.label === 'state'
-    );
-  });
+  const phrase = phrases.find(each => isBeforeStateOrPin(message, each));
   if (!phrase) {
     return undefined;
   }
@@ -114,13 +114,11 @@ function townAfterPostOffice(
   const isSetAsTown =
     startsLine(placed.words[0]) ||
     (next?.role === 'pin' && !SEPARATOR.test(next.before));
-  return isSetAsTown &&
-    !known.some(
-      ({words}) =>
-        CITIES.find(textOf(words)) ?? words.includes(lastOf(placed.words)),
-    )
-    ? placed
-    : undefined;
+  const areAllOffices = known.every(
+    ({words}) =>
+      !CITIES.find(textOf(words)) && words[0].index < placed.words[0].index,
+  );
+  return isSetAsTown && areAllOffices ? placed : undefined;
 }
 
 /** Takes the town in the customer's spelling, with any repeat, so that it is printed once. */

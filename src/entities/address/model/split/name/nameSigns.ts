@@ -1,9 +1,9 @@
-import {wordSet} from '../lexicon';
+import {wordSet} from '../../lexicon';
 import {
   SENDING_WORDS,
   WORDS_AFTER_NAME,
   WORDS_BEFORE_NAME,
-} from '../words/nameWords';
+} from '../../words/nameWords';
 import {
   endsLine,
   isFree,
@@ -13,9 +13,9 @@ import {
   wordBefore,
   type Message,
   type Run,
-} from './message';
-import {isRelationAt} from './nameShape';
-import {textOf} from './phrases';
+} from '../message';
+import {isRelationAt} from './nameParts';
+import {textOf} from '../phrases';
 
 const BEFORE_NAME = wordSet(WORDS_BEFORE_NAME);
 const AFTER_NAME = wordSet(WORDS_AFTER_NAME);

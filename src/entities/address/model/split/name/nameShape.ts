@@ -1,16 +1,18 @@
-import {createLexicon, termsOf, wordSet} from '../lexicon';
-import {HOUSE_NAME_WORDS} from '../words/addressWords';
+import {wordSet} from '../../lexicon';
+import {FORMS_OF_ADDRESS, WORDS_AFTER_PLACE} from '../../words/nameWords';
+import {endsLine, isRun, lastOf, type Run, type Word} from '../message';
+import {hasPlaceEnding, looksLikeAddress, textOf} from '../phrases';
+import {isAddressWord, isNumber, isOpener, isProper} from '../wordKinds';
 import {
-  FORMS_OF_ADDRESS,
-  PREMISES_WORDS,
-  RELATIONS,
-  SHOP_WORDS,
-  TRADE_WORDS,
-  WORDS_AFTER_PLACE,
-} from '../words/nameWords';
-import {endsLine, isRun, lastOf, type Run, type Word} from './message';
-import {hasPlaceEnding, isTitle, looksLikeAddress, textOf} from './phrases';
-import {isAddressWord, isNumber, isOpener, isProper} from './wordKinds';
+  fitsPerson,
+  fullWordCount,
+  isFullWord,
+  isRelationAt,
+  isShop,
+  MOST_NAME_WORDS,
+  readsAsName,
+  USUAL_NAME_WORDS,
+} from './nameParts';
 
 /** The words at the start of a phrase that could be a name. */
 export interface NameShape {
@@ -19,74 +21,12 @@ export interface NameShape {
   isClear: boolean;
 }
 
-const RELATION = createLexicon([[true, termsOf(RELATIONS)]]);
-const ENDS_HOUSE_NAME = wordSet(HOUSE_NAME_WORDS);
-const SHOPS = wordSet(SHOP_WORDS);
-const PREMISES = wordSet(PREMISES_WORDS);
-const TRADES = wordSet(TRADE_WORDS);
 const CALLS = wordSet(FORMS_OF_ADDRESS);
 const FOLLOWS_PLACE = wordSet(WORDS_AFTER_PLACE);
-const INITIALS = /^(?:[a-z]|[A-Z]{1,2})$/;
-const RELATION_WITHOUT_SLASH = /^[sdwc]o$/;
 /** "Pala P.O" is a post office, though "Thomas P.O" is a man. */
 const POST_OFFICE = /\bp\W{0,2}o\b/i;
 const BLOCK_LETTER = /^[a-h]$/;
 const ORDINAL = /^(?:st|nd|rd|th)$/;
-const MOST_NAME_WORDS = 4;
-const MOST_SHOP_WORDS = 7;
-/** A given name and a surname. */
-export const USUAL_NAME_WORDS = 2;
-
-/** "S/O", "C/O" and their like. A message that opens with "C. O. Thomas" has initials. */
-export function isRelationAt(words: Word[], position: number): boolean {
-  const word = words[position];
-  const isInitials = word?.index === 0 && word.after.includes('.');
-  const lacksSlash =
-    word?.before === ' ' &&
-    RELATION_WITHOUT_SLASH.test(word.key) &&
-    word.after === ' ' &&
-    isProper(words[position + 1]);
-  return (
-    lacksSlash ||
-    (!isInitials && RELATION.matchAt(words, position) !== undefined)
-  );
-}
-
-function isTrade({key, kind}: Word): boolean {
-  return kind === 'goods' || TRADES.has(key) || SHOPS.has(key);
-}
-
-export function isShop(words: Run): boolean {
-  const {key} = lastOf(words);
-  const endsAsShop =
-    SHOPS.has(key) || (PREMISES.has(key) && words.slice(1, -1).some(isTrade));
-  const hasMessrs = words[0].key === 'm' && words[0].after === '/';
-  return hasMessrs || (words.length > 1 && endsAsShop);
-}
-
-function isFullWord(word: Word): boolean {
-  return !isTitle(word) && !INITIALS.test(word.text);
-}
-
-/** How many words a name has without its titles and initials. */
-export function fullWordCount(words: Word[]): number {
-  return words.filter(isFullWord).length;
-}
-
-function fitsPerson(word: Word, _: number, words: Word[]): boolean {
-  const isPlain = isProper(word)
-    ? !hasPlaceEnding(word)
-    : ENDS_HOUSE_NAME.has(word.key) && word === words.find(isFullWord);
-  return isPlain || word.kind === 'filler' || !isFullWord(word);
-}
-
-function readsAsName(words: Run): boolean {
-  return isShop(words)
-    ? fullWordCount(words) <= MOST_SHOP_WORDS
-    : fullWordCount(words) <= MOST_NAME_WORDS &&
-        words.every(fitsPerson) &&
-        words.some(isProper);
-}
 
 /** The letters of "B-304" or "H No 12". */
 function isHouseLetter(word: Word, next?: Word): boolean {
@@ -165,9 +105,7 @@ function guessName(words: Run): Word[] {
   }
   const guess = words.slice(0, words.findIndex(isFullWord) + USUAL_NAME_WORDS);
   const room = isAddressWord(words[place]) ? place - 1 : place;
-  return (place < 0 || guess.length <= room) && guess.every(fitsPerson)
-    ? guess
-    : [];
+  return (place < 0 || guess.length <= room) && fitsPerson(guess) ? guess : [];
 }
 
 /** Reads the name that a phrase starts with, if it may start with one. */

@@ -9,15 +9,14 @@ import {
   wordBefore,
   type Message,
   type Run,
-} from './message';
+} from '../message';
 import {
   fullWordCount,
   isRelationAt,
   isShop,
-  nameShapeOf,
   USUAL_NAME_WORDS,
-  type NameShape,
-} from './nameShape';
+} from './nameParts';
+import {nameShapeOf, type NameShape} from './nameShape';
 import {
   isBeforePhone,
   isInsideAddress,
@@ -31,8 +30,8 @@ import {
   isTitle,
   looksLikeAddress,
   namesStreet,
-} from './phrases';
-import {isNumber, isProper, isSmallTalk, isTalk} from './wordKinds';
+} from '../phrases';
+import {isNumber, isProper, isSmallTalk, isTalk} from '../wordKinds';
 
 const LOWER_CASE = /^[a-z]/;
 /** "Jai Prakash" is a man, and "Jai Bhole" is a greeting. */

@@ -1,6 +1,6 @@
-import {wordSet} from '../lexicon';
-import type {PlaceTest} from '../pinDirectory';
-import {BUILDING_WORDS} from '../words/addressWords';
+import {wordSet} from '../../lexicon';
+import type {PlaceTest} from '../../pinDirectory';
+import {BUILDING_WORDS} from '../../words/addressWords';
 import {
   endsLine,
   isFree,
@@ -10,14 +10,14 @@ import {
   type Message,
   type Run,
   type Word,
-} from './message';
+} from '../message';
 import {
   fullWordCount,
   isRelationAt,
   isShop,
   USUAL_NAME_WORDS,
-} from './nameShape';
-import {isNumber, isOpener, isTalk} from './wordKinds';
+} from './nameParts';
+import {isNumber, isOpener, isTalk} from '../wordKinds';
 
 const BUILDINGS = wordSet(BUILDING_WORDS);
 const NO_MARK = /^(?: {1,2}|-)$/;

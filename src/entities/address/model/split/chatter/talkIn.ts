@@ -1,5 +1,5 @@
-import {createLexicon, termsOf} from '../lexicon';
-import {SET_PHRASES} from '../words/talkWords';
+import {createLexicon, termsOf} from '../../lexicon';
+import {SET_PHRASES} from '../../words/talkWords';
 import {
   isFree,
   lastOf,
@@ -10,15 +10,15 @@ import {
   type Message,
   type Run,
   type Word,
-} from './message';
-import {endsPhrase, startsPhrase} from './phrases';
+} from '../message';
+import {endsPhrase, startsPhrase} from '../phrases';
 import {
   isAddressWord,
   isNumber,
   isOpener,
   isSmallTalk,
   isTalk,
-} from './wordKinds';
+} from '../wordKinds';
 
 const GREETINGS = createLexicon([[true, termsOf(SET_PHRASES)]]);
 const BLOCK_LETTERS = /^[A-Z]{2}$/;

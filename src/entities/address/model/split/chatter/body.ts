@@ -1,5 +1,5 @@
-import {lastOf, type Message, type Run} from './message';
-import {freePhrases, looksLikeAddress, namesStreet} from './phrases';
+import {lastOf, type Message, type Run} from '../message';
+import {freePhrases, looksLikeAddress, namesStreet} from '../phrases';
 
 /** From the first word that is plainly address to the last. */
 export interface Body {
