@@ -1,3 +1,4 @@
+import {CITIES} from '@/entities/address/model/cities';
 import {cleanField} from '@/entities/address/model/cleanText';
 import {keyOf} from '@/entities/address/model/lexicon';
 import {
@@ -5,6 +6,7 @@ import {
   kindOf,
   type WordKind,
 } from '@/entities/address/model/split/wordKinds';
+import {findState} from '@/entities/address/model/states';
 
 /** 411001.0, or 411001,00 from a computer that writes decimal commas. */
 const EMPTY_DECIMALS = /(?<=^\+?[\d,. ]{6,})[.,]0{1,2}$/;
@@ -19,7 +21,7 @@ const PHONE_IN_TEXT = /[6-9]([ -]?\d){9}/;
 const DIGIT = /\p{Nd}/u;
 const PHONE_SPACING = /[ ()-]/g;
 const LONG_NUMBER = /\p{Nd}([ ,-]?\p{Nd}){5}/u;
-const WORDS_ONLY = /^[\p{L}\p{M}\u200c\u200d .'’&/()-]{2,}$/u;
+const WORDS_ONLY = /^[\p{L}\p{M}\p{Cf} .'’&/()-]{2,}$/u;
 const WORD = /[\p{L}\p{M}]{2,}/gu;
 const DIGIT_OR_COMMA = /[\p{Nd},]/u;
 const LINK_OR_TIME = /@|:\/\/|\d:\d\d/;
@@ -70,6 +72,14 @@ export function hasDigit(cell: string): boolean {
 
 export function mentions(text: string, name: string | undefined): boolean {
   return name ? text.toLowerCase().includes(name.toLowerCase()) : false;
+}
+
+export function isCity(cell: string): boolean {
+  return CITIES.find(cell) !== undefined;
+}
+
+export function isState(cell: string): boolean {
+  return findState(cell) !== undefined;
 }
 
 export function looksLikePin(cell: string): boolean {

@@ -1,5 +1,8 @@
 import type {PinDirectory} from '@/entities/address/model/pinDirectory';
-import type {ColumnMapping} from '@/entities/column-mapping/model/columnMapping';
+import type {
+  ColumnMapping,
+  ImportField,
+} from '@/entities/column-mapping/model/columnMapping';
 import {hasPin} from './cellKinds';
 import {sampleOf} from './columns/describeColumns';
 import {findTable, type Table} from './columns/findTable';
@@ -36,19 +39,27 @@ function toTab(
   };
 }
 
-/** Counts a sample of addresses and PINs, so tabs with plenty tie and the first wins. */
-function likelihood({table, suggested}: OrderTab): number {
-  const {line = [], pin = [], note = []} = suggested.main;
-  const cellsOf = (indexes: number[]): string[] =>
-    indexes.flatMap(index => sampleOf(table, index));
-  if (cellsOf(line).length === 0) {
-    return Math.sign(cellsOf(note).length) / 2;
+/** What a tab holds, from least to most like a list of orders. */
+const LIKELIHOOD = {nothing: 0, notes: 1, sendersAddresses: 2, addresses: 3};
+
+/** PINs add to it. Only a sample is counted, so the first of several long tabs wins. */
+function likelihood({table, suggested: {main, standIn}}: OrderTab): number {
+  const samplesOf = (field: ImportField): string[][] =>
+    [...(main[field] ?? []), ...(standIn[field] ?? [])].map(index =>
+      sampleOf(table, index),
+    );
+  if (samplesOf('line').flat().length === 0) {
+    return samplesOf('note').flat().length > 0
+      ? LIKELIHOOD.notes
+      : LIKELIHOOD.nothing;
   }
-  const pinCounts = [...line, ...pin].map(
-    index => cellsOf([index]).filter(hasPin).length,
+  if (readHeader(table.tabName).party === 'sender') {
+    return LIKELIHOOD.sendersAddresses;
+  }
+  const pinCounts = [...samplesOf('line'), ...samplesOf('pin')].map(
+    sample => sample.filter(hasPin).length,
   );
-  const isSenders = readHeader(table.tabName).party === 'sender';
-  return isSenders ? 1 : 2 + Math.max(...pinCounts);
+  return LIKELIHOOD.addresses + Math.max(...pinCounts);
 }
 
 /** Reads a file into tables, and suggests what each column holds. */

@@ -1,16 +1,18 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import Svg, {Path, Rect} from 'react-native-svg';
+import Svg, {G, Path} from 'react-native-svg';
 import {useColors} from '@/shared/theme/ColorsProvider';
 import {ParcelPicture} from '@/shared/ui/ParcelPicture';
 
-const COLUMNS = [
-  {x: 14, width: 34},
-  {x: 56, width: 62},
-  {x: 126, width: 28},
-];
-const HEADER_Y = 13;
-const ROW_YS = [HEADER_Y, 44, 63, 82, 101];
+/** Three strokes that stand for the cells of a row. */
+function rowAt(y: number): string {
+  return `M17 ${y}h28m14 0h56m14 0h22`;
+}
+
+const HEADER_BAND = 'M0 32V14A14 14 0 0 1 14 0H154A14 14 0 0 1 168 14V32Z';
+const BODY = 'M1 32V107A14 14 0 0 0 15 121H153A14 14 0 0 0 167 107V32';
+const HEADER_CELLS = rowAt(16);
+const BODY_CELLS = [47, 66, 85, 104].map(rowAt).join('');
 
 /** A table of orders behind a labelled parcel. */
 export function OrdersPicture(): ReactNode {
@@ -18,31 +20,12 @@ export function OrdersPicture(): ReactNode {
   return (
     <View aria-hidden style={styles.picture}>
       <Svg width={168} height={122}>
-        <Rect
-          x={1}
-          y={1}
-          width={166}
-          height={120}
-          rx={14}
-          fill={colors.card}
-          stroke={colors.fieldLine}
-        />
-        <Path
-          d="M0 32V14A14 14 0 0 1 14 0H154A14 14 0 0 1 168 14V32Z"
-          fill={colors.accent}
-        />
-        {ROW_YS.flatMap(y =>
-          COLUMNS.map(column => (
-            <Rect
-              key={`${column.x},${y}`}
-              {...column}
-              y={y}
-              height={6}
-              rx={3}
-              fill={y === HEADER_Y ? colors.onAccent : colors.fieldLine}
-            />
-          )),
-        )}
+        <Path d={BODY} fill={colors.card} stroke={colors.fieldLine} />
+        <Path d={HEADER_BAND} fill={colors.accent} />
+        <G strokeWidth={6} strokeLinecap="round">
+          <Path d={HEADER_CELLS} stroke={colors.onAccent} />
+          <Path d={BODY_CELLS} stroke={colors.fieldLine} />
+        </G>
       </Svg>
       <View style={styles.parcel}>
         <ParcelPicture width={112} />

@@ -39,6 +39,9 @@ function widenAddress(choice: Choice, unheaded: Column[]): Column[] {
       sample.some(hasWord) &&
       !mostly(sample, namesGoods),
   );
+  if (texts.length === 0) {
+    return line;
+  }
   const lines = new Set(line);
   // A set's loop also visits what is added on the way.
   for (const {index} of lines) {

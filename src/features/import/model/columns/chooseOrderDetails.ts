@@ -1,7 +1,6 @@
 import type {ImportField} from '@/entities/column-mapping/model/columnMapping';
-import {hasPin} from '../cellKinds';
-import {readPaymentWords} from '../payment/paymentWords';
-import {maxBy, mostly} from '../tally';
+import {isOnlyPaymentMode, readPaymentWords} from '../payment/paymentWords';
+import {maxBy} from '../tally';
 import type {Choice} from './chooseReceiver';
 import type {Column} from './describeColumns';
 import {isMarked} from './readHeader';
@@ -11,16 +10,11 @@ function best(columns: Column[], score: (column: Column) => number): Column[] {
   return column ? [column] : [];
 }
 
+/** Every value counts, since the one COD order may be the last row. */
 function tellsPayment(column: Column): boolean {
-  const said = column.sample.map(cell => readPaymentWords(cell, column));
-  if (column.field === 'payment') {
-    return said.some(words => words.length > 0);
-  }
-  return (
-    !column.field &&
-    !mostly(column.sample, hasPin) &&
-    mostly(said, words => words.includes('cod') || words.includes('prepaid'))
-  );
+  return column.field === 'payment'
+    ? column.values.some(cell => readPaymentWords(cell, column).length > 0)
+    : !column.field && column.values.some(isOnlyPaymentMode);
 }
 
 /** "Shipping amount" is the postage, and a price beside a quantity is for one piece. */
@@ -52,8 +46,11 @@ export function chooseOrderDetails(columns: Column[]): Choice {
       column => 2 * Number(namesOrder(column)) + Number(column.isClear),
     ),
     payment: columns.filter(tellsPayment),
-    codAmount: best(holding('codAmount'), column =>
-      Number(isMarked(column, 'cod')),
+    codAmount: best(
+      holding('codAmount'),
+      column =>
+        2 * Number(isMarked(column, 'cod')) +
+        Number(column.topics.includes('total')),
     ),
     total: chooseTotal(
       holding('total'),

@@ -54,7 +54,7 @@ function withoutFurtherAddresses(columns: Column[]): Column[] {
   );
 }
 
-function startsAddress(column: Column): boolean {
+export function startsAddress(column: Column): boolean {
   return (
     column.field === 'line' &&
     (column.isOnlyParty || isMarked(column, 'wholeAddress')) &&

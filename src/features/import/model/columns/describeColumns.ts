@@ -1,5 +1,4 @@
 import {findLocation} from '@/entities/address/model/findLocation';
-import {findState} from '@/entities/address/model/states';
 import {
   isAddressField,
   type ImportField,
@@ -8,8 +7,10 @@ import {readRupees} from '../payment/readRupees';
 import {mostly} from '../tally';
 import {
   countWords,
+  hasDigit,
   hasLongNumber,
   hasWord,
+  isState,
   looksLikeAddress,
   looksLikeName,
   looksLikePhone,
@@ -21,6 +22,8 @@ import {isMarked, readHeader, type Header} from './readHeader';
 
 export interface Column extends Header {
   index: number;
+  /** Its filled cells, each value once. */
+  values: string[];
   /** Its first filled cells. */
   sample: string[];
   /** What its header and its cells agree that it holds. */
@@ -36,10 +39,6 @@ function isAmount(cell: string): boolean {
 
 function isNumber(cell: string): boolean {
   return !hasWord(cell);
-}
-
-export function isState(cell: string): boolean {
-  return findState(cell) !== undefined;
 }
 
 export function isLocation(cell: string): boolean {
@@ -78,6 +77,9 @@ function benefitOfDoubt(
     // "City & PIN" goes with the address, which is split later.
     return mostly(sample, isNumber) ? topic : 'line';
   }
+  if (topic === 'line' && header.words.at(-1) === 'id') {
+    return undefined;
+  }
   if (topic === 'name' && mostly(sample, looksLikeReference)) {
     return 'orderRef';
   }
@@ -103,8 +105,8 @@ function likelyTopics(header: Header): ImportField[] {
     // "Building name", "Courier name"
     name: isPlaceName || isCourier,
     company: isCourier,
-    // "Address ID"
-    line: header.words.includes('id'),
+    // "Customer ID"
+    phone: isOnlyParty && isMarked(header, 'identifier'),
     // "Payment reference"
     orderRef: topics.length > 1 && !topics.includes('name'),
   };
@@ -124,21 +126,32 @@ function findField(header: Header, sample: string[]): ImportField | undefined {
   );
 }
 
-export function sampleOf({rows}: Table, index: number): string[] {
-  const sample: string[] = [];
-  for (const {cells} of rows) {
-    const cell = cells[index];
-    if (cell && sample.push(cell) === SAMPLE_SIZE) {
-      break;
-    }
-  }
-  return sample;
+/** Even one amount among many a "No" must not be lost. */
+function holdsCodAmount(header: Header, values: string[]): boolean {
+  return (
+    header.topics[0] === 'codAmount' &&
+    isMarked(header, 'cod') &&
+    values.some(hasDigit)
+  );
+}
+
+function filledCellsOf({rows}: Table, index: number): string[] {
+  return rows.map(({cells}) => cells[index] ?? '').filter(Boolean);
+}
+
+export function sampleOf(table: Table, index: number): string[] {
+  return filledCellsOf(table, index).slice(0, SAMPLE_SIZE);
 }
 
 export function describeColumns(table: Table): Column[] {
   return table.headers.map((text, index) => {
     const header = readHeader(text);
-    const sample = sampleOf(table, index);
-    return {...header, index, sample, field: findField(header, sample)};
+    const cells = filledCellsOf(table, index);
+    const values = [...new Set(cells)];
+    const sample = cells.slice(0, SAMPLE_SIZE);
+    const field = holdsCodAmount(header, values)
+      ? 'codAmount'
+      : findField(header, sample);
+    return {...header, index, values, sample, field};
   });
 }

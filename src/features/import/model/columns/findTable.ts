@@ -3,6 +3,8 @@ import {maxBy} from '../tally';
 import {
   hasDigit,
   hasLongNumber,
+  isCity,
+  isState,
   looksLikePhone,
   looksLikePin,
 } from '../cellKinds';
@@ -19,7 +21,8 @@ export interface Table {
 const ROWS_TO_SEARCH = 15;
 /** A row that names this many fields is the header, whatever lies below it. */
 const SURE_HEADER_COUNT = 4;
-const TOTALS_WORD = /^((grand|sub|net)[ -]?)?(totals?|sum|कुल|योग|टोटल)/i;
+const TOTALS_WORD =
+  /^((grand|sub|net)[ -]?)?(totals?|sum|कुल|योग|टोटल)( (for|of) .*)?/i;
 const TOTALS_REST =
   /^(orders?|amount|parcels?|sales?|cod|qty|rs|योग|राशि|रकम|ऑर्डर|\P{L})*$/iu;
 
@@ -52,10 +55,18 @@ function firstWideRow(rows: Row[]): Row | undefined {
   return rows.find(row => filledCells(row).length >= Math.min(3, usual ?? 0));
 }
 
-/** For headers in words that we do not know. An order has a number somewhere. */
+function namesPlace(cell: string): boolean {
+  const end = cell.split(',').at(-1) ?? '';
+  return isCity(end) || isState(end);
+}
+
+/** For headers in words that we do not know. An order has a number or a place. */
 function looksLikeHeader(row: Row): boolean {
   const namesField = countClearHeaders(row.cells) > 0;
-  return !row.cells.some(namesField ? hasLongNumber : hasDigit);
+  return (
+    !row.cells.some(namesField ? hasLongNumber : hasDigit) &&
+    !row.cells.some(namesPlace)
+  );
 }
 
 /** Where "Name" is there twice, the row above says "Sender" and "Receiver". */

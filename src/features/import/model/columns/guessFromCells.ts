@@ -1,4 +1,3 @@
-import {CITIES} from '@/entities/address/model/cities';
 import type {PinDirectory, PinRef} from '@/entities/address/model/pinDirectory';
 import {splitAddress} from '@/entities/address/model/split/splitAddress';
 import type {ImportField} from '@/entities/column-mapping/model/columnMapping';
@@ -8,7 +7,9 @@ import {
   countWords,
   hasAddressWord,
   hasPin,
+  isCity,
   isRoundedNumber,
+  isState,
   looksLikeAddress,
   looksLikeName,
   looksLikePhone,
@@ -18,7 +19,7 @@ import {
 } from '../cellKinds';
 import {addNeighbours} from './addNeighbours';
 import type {Choice} from './chooseReceiver';
-import {isLocation, isState, SAMPLE_SIZE, type Column} from './describeColumns';
+import {isLocation, SAMPLE_SIZE, type Column} from './describeColumns';
 
 interface Clues {
   rows: Row[];
@@ -88,13 +89,16 @@ const scoreLine: Score = ({sample}, {choice, free}) => {
   );
 };
 
+/** The shop's own number would be the same on every row. */
+const scorePhone: Score = ({sample}) =>
+  mostly(sample, cell => looksLikePhone(cell) || isRoundedNumber(cell))
+    ? shareOf(sample, looksLikePhone) + variety(sample)
+    : 0;
+
 const scoreCity: Score = (column, {rows, pins, choice}) => {
   const agreeing = shareOf(rows, row => {
     const cell = row.cells[column.index] ?? '';
-    return (
-      CITIES.find(cell) !== undefined ||
-      namesTown(cell, placeOf(row, choice.pin?.[0], pins))
-    );
+    return isCity(cell) || namesTown(cell, placeOf(row, choice.pin?.[0], pins));
   });
   return majorityShare(column, looksLikeName) && agreeing;
 };
@@ -131,14 +135,7 @@ const scoreName: Score = ({sample, index, words}, {choice, pins}) => {
 const GUESSES: [ImportField, Score][] = [
   ['lat', column => majorityShare(column, isLocation)],
   ['line', scoreLine],
-  [
-    'phone',
-    column =>
-      majorityShare(
-        column,
-        cell => looksLikePhone(cell) || isRoundedNumber(cell),
-      ),
-  ],
+  ['phone', scorePhone],
   ['pin', scorePin],
   ['state', column => majorityShare(column, isState)],
   ['city', scoreCity],

@@ -53,7 +53,7 @@ export const TOPIC_WORDS: [ImportField, ReadonlySet<string>][] = [
       door plot floor building apartment society colony sector area locality
       landmark village vill gaon mohalla post postoffice po pobox taluk taluka
       tehsil mandal careof pata पता पत्ता एड्रेस मकान गली मोहल्ला कॉलोनी गांव गाँव
-      ग्राम पोस्ट डाकघर तहसील लैंडमार्क`),
+      गाव ग्राम पोस्ट डाकघर तहसील तालुका लैंडमार्क`),
   ],
   [
     'codAmount',
@@ -114,6 +114,7 @@ export const MARKS = {
     'address addresses addr add adrs addrs street pata पता पत्ता एड्रेस',
   ),
   formatted: words('formatted'),
+  identifier: words('id code'),
   district: words('district dist distt jila zila जिला जिल्हा जनपद'),
   mobile: words('mobile mob mo mbl cell मोबाइल मोबाईल मो'),
   employer: words('organization organisation'),

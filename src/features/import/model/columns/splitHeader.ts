@@ -24,6 +24,7 @@ const NUMBER = /^\d+$/;
 const NUKTA = /\u093c/g;
 const SHORTEST_MISSPELLING = 4;
 const LONG_WORD_LETTERS = 8;
+const LONGEST_GLUED_WORD = 32;
 
 export function isKnownWord(word: string): boolean {
   return KNOWN_WORDS.has(word) || NUMBER.test(word);
@@ -33,6 +34,9 @@ export function isKnownWord(word: string): boolean {
 function unglue(word: string): string[] | undefined {
   if (isKnownWord(word)) {
     return [word];
+  }
+  if (word.length > LONGEST_GLUED_WORD) {
+    return undefined;
   }
   for (let cut = word.length - 1; cut >= 2; cut--) {
     const rest = KNOWN_WORDS.has(word.slice(0, cut)) && unglue(word.slice(cut));

@@ -9,6 +9,7 @@ import {hasPin} from '../cellKinds';
 import {describeColumns, SAMPLE_SIZE} from './describeColumns';
 import type {Table} from './findTable';
 import {guessFromCells} from './guessFromCells';
+import {withoutSender} from './withoutSender';
 
 function indexesOf(choice: Choice): FieldColumns {
   return Object.fromEntries(
@@ -40,9 +41,7 @@ export function suggestMapping(
   if (isPlainList(table)) {
     return {main: {line: [...table.headers.keys()]}, standIn: {}};
   }
-  const described = describeColumns(table).filter(
-    ({party}) => party !== 'sender',
-  );
+  const described = withoutSender(describeColumns(table), table.rows.length);
   const details = chooseOrderDetails(described);
   const {main, standIn} = chooseReceiver(described);
   const otherParty = standIn.line?.find(

@@ -24,14 +24,12 @@ async function readAsWorkbook(bytes: Uint8Array): Promise<Grids | Refusal> {
   return readWorkbook(bytes);
 }
 
-/** Goes by what the file holds, since chat apps and panels misname files. */
-async function readByContent(bytes: Uint8Array): Promise<Grids | Refusal> {
-  if (startsWith(bytes, ZIP_SIGNATURE)) {
-    return checkArchive(bytes) ?? readAsWorkbook(bytes);
-  }
-  if (startsWith(bytes, COMPOUND_SIGNATURE)) {
-    return readAsWorkbook(bytes);
-  }
+async function readAsExcel(bytes: Uint8Array): Promise<Grids | Refusal> {
+  const refusal = startsWith(bytes, ZIP_SIGNATURE) ? checkArchive(bytes) : null;
+  return refusal ?? readAsWorkbook(bytes);
+}
+
+async function readAsText(bytes: Uint8Array): Promise<Grids | Refusal> {
   const text = decodeText(bytes);
   if (MARKUP.test(text) && TABLE_TAG.test(text)) {
     return readAsWorkbook(bytes);
@@ -42,13 +40,18 @@ async function readByContent(bytes: Uint8Array): Promise<Grids | Refusal> {
   return readSeparatedText(text);
 }
 
+/** Goes by what the file holds, since chat apps and panels misname files. */
 export async function readGrids(bytes: Uint8Array): Promise<Grids | Refusal> {
   if (bytes.length > MAX_FILE_BYTES) {
     return refuse('too-large');
   }
-  try {
-    return await readByContent(bytes);
-  } catch (error) {
-    return refuse(LOCKED.test(String(error)) ? 'password' : 'damaged');
+  if (
+    startsWith(bytes, ZIP_SIGNATURE) ||
+    startsWith(bytes, COMPOUND_SIGNATURE)
+  ) {
+    return readAsExcel(bytes).catch((error: unknown) =>
+      refuse(LOCKED.test(String(error)) ? 'password' : 'damaged'),
+    );
   }
+  return readAsText(bytes).catch(() => refuse('not-a-spreadsheet'));
 }

@@ -14,12 +14,17 @@ import {
 import type {FieldColumns} from '@/entities/column-mapping/model/columnMapping';
 import {joinFilled} from '@/shared/lib/format';
 import {hasPhone, hasPin, mentions} from '../cellKinds';
-import type {RowText} from './readRow';
+import {PART_BREAK, type RowText} from './readRow';
 
 export interface AddressReading {
   address: Address;
   /** The address cell also says something like "COD 1450". */
   mentionsCod: boolean;
+}
+
+function endsWithPlace(lines: string, {city, state}: RowText): boolean {
+  const end = lines.split(PART_BREAK).at(-1)?.toLowerCase();
+  return end === city.toLowerCase() || end === state.toLowerCase();
 }
 
 /** Null when the cells are already apart, and there is nothing to split. */
@@ -29,7 +34,9 @@ function splitLines(
   pins: PinDirectory,
 ): FoundAddress | null {
   const lines = text.lines.join('\n');
-  if (!hasName && text.city && !hasPin(lines) && !hasPhone(lines)) {
+  const holdsMore =
+    hasPin(lines) || hasPhone(lines) || endsWithPlace(lines, text);
+  if (!hasName && text.city && !holdsMore) {
     return null;
   }
   // The PIN tells the splitter which word is the town.

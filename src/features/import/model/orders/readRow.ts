@@ -23,7 +23,7 @@ export interface RowText {
 /** The filled cells of a field. */
 type Cells = (field: ImportField) => string[];
 
-const PART_BREAK = /\s*[,\n]\s*/;
+export const PART_BREAK = /\s*[,\n]\s*/;
 const DITTO = /^(same|same as .*|as above|-do-|ditto)$/i;
 const DECIMAL_COMMA = /^(\d\d?),(?=\d+$)/;
 

@@ -9,6 +9,8 @@ import {readRupees} from './readRupees';
 interface MoneyColumn {
   index: number;
   header: Header;
+  /** In a column of payment modes, only a number beside "COD" is an amount. */
+  holdsModes: boolean;
 }
 
 interface AmountColumn extends MoneyColumn {
@@ -26,6 +28,7 @@ function cellsOf({rows}: Order, {index}: MoneyColumn): string[] {
 function amountsOf(order: Order, column: MoneyColumn): (number | null)[] {
   return cellsOf(order, column)
     .filter(cell => hasDigit(cell) && !YES.test(cell))
+    .filter(cell => !column.holdsModes || COD_WORDS.test(cell))
     .map(cell =>
       readRupees(cell.replace(COD_WORDS, '').replace(AROUND_AMOUNT, '')),
     );
@@ -80,17 +83,22 @@ export function createPaymentFacts(
   mapping: FieldColumns,
   orders: Order[],
 ): (order: Order) => PaymentFacts {
+  const {codAmount = [], payment = [], total = [], advance = []} = mapping;
   const withLineItems = orders.filter(({rows}) => rows.length > 1);
 
   function describe(index: number): AmountColumn {
-    const column = {index, header: readHeader(headers[index] ?? '')};
+    const header = readHeader(headers[index] ?? '');
+    const column = {
+      index,
+      header,
+      holdsModes: payment.includes(index) && !codAmount.includes(index),
+    };
     const isPerItem = withLineItems.some(
       order => new Set(amountsOf(order, column).filter(Boolean)).size > 1,
     );
     return {...column, isPerItem};
   }
 
-  const {codAmount = [], payment = [], total = [], advance = []} = mapping;
   const dueColumns = [...codAmount, ...payment].map(describe);
   const totalColumns = total.map(describe);
   const advanceColumns = advance.map(describe);

@@ -23,6 +23,13 @@ const PAYMENT_WORDS: [PaymentWord, RegExp][] = [
 
 export const YES = /^(yes|y|true|1|haan|हाँ|हां)$/i;
 
+const ONLY_MODE = /^(c\.?o\.?d|cash on delivery|pre[ -]?paid)(rs|[^a-z])*$/i;
+
+/** "COD" or "COD 1450", but not a remark that mentions it. */
+export function isOnlyPaymentMode(cell: string): boolean {
+  return ONLY_MODE.test(cell);
+}
+
 /** What a cell says about payment. A "yes" says what its header asks. */
 export function readPaymentWords(cell: string, header: Header): PaymentWord[] {
   let text = YES.test(cell)

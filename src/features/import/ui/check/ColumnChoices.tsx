@@ -37,12 +37,14 @@ function listColumns(
     const cells = [...new Set(sampleOf(table, index))].slice(0, EXAMPLE_CELLS);
     return {index, examples: cells.map(cleanField).join(' · ')};
   });
-  return columns.sort(
-    (a, b) =>
-      Number(chosen.includes(b.index)) - Number(chosen.includes(a.index)) ||
-      Number(a.examples === '') - Number(b.examples === '') ||
-      a.index - b.index,
-  );
+  return columns
+    .filter(({index, examples}) => examples || table.headers[index])
+    .sort(
+      (a, b) =>
+        Number(chosen.includes(b.index)) - Number(chosen.includes(a.index)) ||
+        Number(a.examples === '') - Number(b.examples === '') ||
+        a.index - b.index,
+    );
 }
 
 export function ColumnChoices({

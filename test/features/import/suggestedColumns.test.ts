@@ -1,0 +1,101 @@
+import {ASHA, ASHA_ROW, BINA, BINA_ROW, HEADER, readLines} from './orderFiles';
+
+const BOTH = {addresses: [ASHA, BINA], failures: []};
+const SHOP = 'Neel Weaves,9 Bapu Bazaar,Jodhpur,342003,9314520678';
+
+it.each([
+  ['in capitals', 'NAME,ADD.,CITY,P.I.N.,MOB NO'],
+  ['misspelt', 'Custmer Nmae,Adress,Citty,Pincod,Moblie No'],
+  ['run together', 'CUSTOMERNAME,addressLine1,city,postalcode,mobileno'],
+  ['named as the fields are', 'name,line,city,pin,phone'],
+  ['in Hindi', 'ग्राहक का नाम,पूरा पता,शहर,पिन कोड,फ़ोन नं.'],
+  ['in a language with no word list', 'பெயர்,முகவரி,ஊர்,அஞ்சல்,கைபேசி'],
+  ['that say little', 'Customer,Location,Station,Code,Number'],
+  [
+    'under a letterhead',
+    `Neel Weaves\nPIN,342003,Phone,9314520678\n\n${HEADER}`,
+  ],
+  ['left out', ''],
+  ['left out, under a title', 'Diwali orders'],
+])('copes with headers %s', async (_, top) => {
+  expect(await readLines(top, ASHA_ROW, BINA_ROW)).toMatchObject(BOTH);
+});
+
+it.each([
+  [
+    'headers',
+    `Sender Name,Sender Address,Sender City,Sender PIN,Sender Phone,${HEADER}`,
+  ],
+  ['a row above the headers', `Sender,,,,,Receiver\n${HEADER},${HEADER}`],
+  [
+    'being the same on every row',
+    `Shop Name,Store Address,Store City,Store PIN,Store Phone,${HEADER}`,
+  ],
+])('knows the sender’s columns by %s', async (_, top) => {
+  expect(
+    await readLines(top, `${SHOP},${ASHA_ROW}`, `${SHOP},${BINA_ROW}`),
+  ).toMatchObject(BOTH);
+});
+
+it.each([
+  ['Product Name', 'Silk Saree'],
+  ['Father Name', 'Mohan Rao'],
+  ['Email Address', 'asha@example.com'],
+  ['Address Type', 'Home'],
+  ['Address ID', '55123'],
+  ['Customer ID', '7012345678'],
+  ['Order State', 'Packed'],
+  ['Order No', '560001'],
+  ['Line No', '1'],
+])('keeps "%s" out of the address', async (header, cell) => {
+  const {addresses} = await readLines(
+    `${header},${HEADER}`,
+    `${cell},${ASHA_ROW}`,
+  );
+
+  expect(addresses).toEqual([ASHA]);
+});
+
+it('joins the parts of a name and of an address', async () => {
+  const {addresses} = await readLines(
+    'Last Name,First Name,Address 2,Address 1,City,PIN,Phone',
+    'Rao,Asha,Camp,12 MG Road,Pune,411001,9822014563',
+  );
+
+  expect(addresses).toEqual([{...ASHA, line2: 'Camp'}]);
+});
+
+it('tells goods and order numbers from the address with no header', async () => {
+  const result = await readLines(
+    '560001,Asha Rao,Silk Saree,12 MG Road,Pune,411001,9822014563',
+    '560029,Bina Shah,Cotton Saree,4 Station Road,Jaipur,302003,8130276541',
+  );
+
+  expect(result).toMatchObject(BOTH);
+});
+
+it('does not take a first order with no number for the header', async () => {
+  const result = await readLines(
+    'Dev Nair,Temple Road,Pune,,',
+    ASHA_ROW,
+    BINA_ROW,
+  );
+
+  expect(result).toMatchObject({...BOTH, failures: [[1, 'no-pin']]});
+});
+
+it.each([
+  ['Name & Address', '"Asha Rao, 12 MG Road, Pune 411001, 9822014563"'],
+  ['Name,Address', 'Asha Rao,"12 MG Road\nPune - 411001\nPh 98220 14563"'],
+  [
+    'Name,Address,Phone',
+    'Asha Rao,"Asha Rao, 12 MG Road, Pune 411001",9822014563',
+  ],
+  [
+    'Name,Address,City & PIN,Phone',
+    'Asha Rao,12 MG Road,Pune 411001,9822014563',
+  ],
+  [HEADER, 'Asha Rao,"12 MG Road, Pune",Pune,411001,9822014563'],
+])('splits what shares a cell under "%s"', async (header, row) => {
+  expect((await readLines(header, row)).addresses).toEqual([ASHA]);
+});
