@@ -2,6 +2,7 @@ import {
   memo,
   useCallback,
   useEffect,
+  useId,
   useRef,
   useState,
   type ReactNode,
@@ -42,6 +43,8 @@ const SLIDE_MS = 250;
  */
 export function BottomPanel(props: Props): ReactNode {
   const {visible} = props;
+  // All open panels are siblings in the portal's host, so their keys must differ.
+  const id = useId();
   const [state, setState] = useState({visible, mounted: visible, opening: 0});
   if (visible !== state.visible) {
     setState({
@@ -69,7 +72,7 @@ export function BottomPanel(props: Props): ReactNode {
   return (
     state.mounted && (
       <Portal>
-        <SlidingPanel key={state.opening} {...props} />
+        <SlidingPanel key={`${id}/${state.opening}`} {...props} />
       </Portal>
     )
   );
@@ -148,7 +151,7 @@ function Handle(): ReactNode {
 
 /** The panel slides away with its last words, whatever its owner now passes. */
 const KeptWhileLeaving = memo(
-  ({children}: {leaving: boolean; children: ReactNode}) => children,
+  (props: {leaving: boolean; children: ReactNode}) => props.children,
   (_last, next) => next.leaving,
 );
 

@@ -48,7 +48,7 @@ export function Touchable({
       style={({pressed}) => [
         style,
         pressed && styles.pressed,
-        disabled && styles.disabled,
+        disabled && !rest['aria-busy'] && styles.disabled,
       ]}
       {...rest}
     />

@@ -83,7 +83,7 @@ function WayOn({fault, nextIndex, total, resumeAt}: Broken): ReactNode {
       )}
       <Button
         kind="plain"
-        label={t('common.close')}
+        label={t('printers.job.notNow')}
         onPress={() => resumeAt(null)}
       />
     </>

@@ -4,7 +4,9 @@ import {
 } from '@/entities/sheet/model/correction';
 import type {Correction} from '@/entities/sheet/model/sheet';
 import {
+  ACROSS,
   AXES,
+  DOWN,
   LETTERS,
   type Axis,
   type Letter,
@@ -90,14 +92,12 @@ function swapGuesses(readings: Readings): Guess[] {
   );
 }
 
-/** The best guess is the one that leaves the page nearest its true size. */
+/** The best guess is the one that leaves the page nearest its true shape and size. */
 function likelySlip(measured: MeasuredPage, axis: Axis): Slip {
   function distortion({readings}: Guess): number {
-    return AXES.reduce(
-      (sum, each) =>
-        sum + Math.abs(stretchOf({...measured, readings}, each) - 1),
-      0,
-    );
+    const across = stretchOf({...measured, readings}, ACROSS);
+    const down = stretchOf({...measured, readings}, DOWN);
+    return Math.abs(across - down) + Math.abs((across + down) / 2 - 1);
   }
 
   const [best] = [

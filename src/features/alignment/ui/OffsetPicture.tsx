@@ -12,14 +12,17 @@ interface Props {
 
 const VIEW = '-56 -24 112 48';
 const LABEL = {x: -30, y: -13, width: 60, height: 26, rx: 2};
-/** Larger than life, so that half a millimetre can be seen. */
-const UNITS_PER_MM = 2;
-const ARROW_HEAD = 'M-3 -2L0 0L-3 2';
+const ARROW_HEAD = 'M-2 -1.4L0 0L-2 1.4';
+
+/** Not to scale: half a millimetre must show, and ten must still fit. */
+function unitsFor(moveMm: number): number {
+  return Math.sign(moveMm) * 6 * Math.sqrt(Math.abs(moveMm));
+}
 
 /** The test page's dashed outline where it landed, and an arrow to where it will go. */
 export function OffsetPicture({moveXmm, moveYmm}: Props): ReactNode {
-  const x = -moveXmm * UNITS_PER_MM;
-  const y = -moveYmm * UNITS_PER_MM;
+  const x = -unitsFor(moveXmm);
+  const y = -unitsFor(moveYmm);
   const arrowDegrees = (Math.atan2(moveYmm, moveXmm) * 180) / Math.PI;
 
   return (
@@ -31,14 +34,14 @@ export function OffsetPicture({moveXmm, moveYmm}: Props): ReactNode {
           stroke={PAPER_COLORS.muted}
           strokeWidth={0.4}
         />
-        <Circle r={1} fill={PAPER_COLORS.muted} />
+        <Circle r={2.5} fill={LIGHT_COLORS.successFill} />
         <G
           transform={`translate(${x} ${y})`}
           fill="none"
           stroke={PAPER_COLORS.accent}
           strokeWidth={0.7}>
           <Rect {...LABEL} strokeDasharray="2 1.5" />
-          <Path d="M-5 0h10M0 -5v10" />
+          <Path d="M-3.5 0h7M0 -3.5v7" />
         </G>
         {(x !== 0 || y !== 0) && (
           <Path
@@ -46,7 +49,7 @@ export function OffsetPicture({moveXmm, moveYmm}: Props): ReactNode {
             transform={`rotate(${arrowDegrees})`}
             fill="none"
             stroke={LIGHT_COLORS.success}
-            strokeWidth={1}
+            strokeWidth={0.7}
             strokeLinecap="round"
             strokeLinejoin="round"
           />

@@ -56,8 +56,12 @@ export function ReadingPicture({page, letter}: Props): ReactNode {
         />
       </G>
       <SvgText
-        x={isAcross ? letterAt : width / 2}
-        y={(isAcross ? height / 2 : letterAt) + 4}
+        transform={
+          isAcross
+            ? `translate(${letterAt} ${height / 2})`
+            : `translate(${width / 2} ${letterAt})`
+        }
+        dy={4}
         fontFamily={FONT.bold}
         fontSize={14}
         textAnchor="middle"

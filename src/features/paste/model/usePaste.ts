@@ -1,4 +1,4 @@
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {useIsFocused} from '@react-navigation/native';
 import {usePinDirectory} from '@/entities/address/model/pinDirectoryContext';
 import {separateAddresses} from '@/entities/address/model/split/separateAddresses';
@@ -36,6 +36,7 @@ export function usePaste(
   params: ScreenProps<'Paste'>['route']['params'],
 ): Paste {
   const navigation = useStackNavigation();
+  const isFocused = useIsFocused();
   const {clipboard} = useDevice();
   const pins = usePinDirectory();
   const [history, setHistory] = useState(startHistory(params?.text ?? ''));
@@ -83,16 +84,22 @@ export function usePaste(
     parse(text);
   }
 
-  const parseShared = useEffectEvent(() => parse(history.text));
-  const isShared = params?.source === 'share';
+  const awaitsParsing = useRef(params?.source === 'share');
+  const parseShared = useEffectEvent(() => {
+    awaitsParsing.current = false;
+    parse(history.text);
+  });
   useEffect(() => {
-    // Waits a turn, so that this screen is in the stack before Review goes over it.
-    const timer = isShared ? setTimeout(parseShared, 0) : undefined;
+    // Review must lie right on this screen, so a share waits until it is on top.
+    const timer =
+      isFocused && awaitsParsing.current
+        ? setTimeout(parseShared, 0)
+        : undefined;
     return () => clearTimeout(timer);
-  }, [isShared]);
+  }, [isFocused]);
 
   // Once Review has saved the address, it closes this screen without a question.
-  useLeaveGuard(useIsFocused() && history.text.trim() !== '');
+  useLeaveGuard(isFocused && history.text.trim() !== '');
 
   return {
     history,

@@ -13,10 +13,10 @@ const TIME_AT_END = new RegExp(
 );
 const TIME_WITH_TICKS = new RegExp(`${CLOCK}(?:${AM_PM})?${TICKS}$`, 'i');
 const TICKS_ALONE = /^[✓✔√/ ]+$/;
-const STATUS_WORD = new RegExp(
-  String.raw`^(?:${CLOCK}|\d{1,3}%|[345]g\+?|v?o?lte\d?|wi-?fi|[\d.]*[km]b/s)$`,
-  'i',
-);
+const CLOCK_OR_BATTERY = new RegExp(String.raw`^${CLOCK}|\d ?%`);
+/** The signal bars and other icons come out as scraps of a few letters. */
+const STATUS_WORD =
+  /^(?:.{1,3}|\d\d?:\d\d|100%|v?o?lte\d?|wi-?fi|[\d.]*[km]b\/s)$/i;
 const PRESENCE =
   /^(online|typing|last seen.*|business account|tap (here )?for.* info|ऑनलाइन|पिछली बार.*)[.…]*$/i;
 const DAY =
@@ -26,16 +26,11 @@ const CHAT_NOTE =
   /^\W*(forwarded( many times)?|\d+ unread messages?|(you deleted )?this message( was deleted)?)$/i;
 const ENCRYPTION_NOTE =
   /end-to-end|not even whatsapp|listen to(,| them)|in this chat can|learn more/i;
-/** The signal bars and the battery come out as scraps of this length or less. */
-const MAX_SCRAP_LENGTH = 4;
 
 function isStatusBar(line: string): boolean {
-  const words = line.split(/\s+/);
   return (
-    words.some(word => STATUS_WORD.test(word)) &&
-    words.every(
-      word => STATUS_WORD.test(word) || word.length <= MAX_SCRAP_LENGTH,
-    )
+    CLOCK_OR_BATTERY.test(line) &&
+    line.split(' ').every(word => STATUS_WORD.test(word))
   );
 }
 

@@ -6,7 +6,7 @@ const en = {
   add: 'Add to queue',
   skip: 'Skip',
   leftOut: 'Left out: {{words}}',
-  codOffer: 'The message says COD {{amount}}.',
+  codOffer: 'The message says COD\u00a0{{amount}}.',
   codApply: 'Add to label',
   unusedLocation: {
     'short-link':

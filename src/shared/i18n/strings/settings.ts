@@ -3,7 +3,7 @@ const en = {
   data: 'Your data',
   notSet: 'Not set yet',
   noPrinter: 'Receipt printers and label rolls',
-  backupDetail: 'Keep a copy, or move to a new phone',
+  backupDetail: 'Keep a copy, or change phones',
   language: 'Language',
   theme: {title: 'Theme', system: 'As phone', light: 'Light', dark: 'Dark'},
   from: {
