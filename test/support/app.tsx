@@ -1,9 +1,12 @@
 import './setup';
-import {fireEvent, render, screen} from '@testing-library/react-native';
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {AppState} from 'react-native';
 import {App} from '@/app/App';
 import {openStores, type Stores} from '@/app/stores';
-import {createTestDevice} from './testDevice';
+import type {Share} from '@/shared/device/shareInbox';
+import './airplaneMode';
 import {tenPins} from './tenPins';
+import {createTestDevice} from './testDevice';
 
 interface Options {
   device?: ReturnType<typeof createTestDevice>;
@@ -33,6 +36,9 @@ export async function openApp({
   return {
     device,
     stored,
+    queued: async () => (await stored()).queue.store.getState(),
+    share: (share: Share) =>
+      act(async () => device.shareInbox.receive([share])),
     async restart() {
       await screen.unmount();
       await start();
@@ -58,4 +64,36 @@ export async function openFromMenu(item: string) {
       includeHiddenElements: true,
     }),
   );
+}
+
+export async function expectText(text: string | RegExp) {
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+}
+
+export async function expectScreen(title: string | RegExp) {
+  expect(await screen.findByRole('heading', {name: title})).toBeOnTheScreen();
+}
+
+export async function fieldText(label: string | RegExp) {
+  return (await screen.findByLabelText(label)).props.value;
+}
+
+/** From an empty queue to Review. */
+export async function pasteAndParse(message: string) {
+  await tap('Paste');
+  await fill('Customer’s message', message);
+  await tap('Parse');
+}
+
+/** As when the seller comes back from the phone's settings. */
+export async function returnToApp() {
+  const listeners = jest.mocked(AppState.addEventListener).mock.calls;
+  await act(async () =>
+    listeners.forEach(([, listener]) => listener('active')),
+  );
+}
+
+/** Taps the list row with this title. Its name here starts with its icon's glyph. */
+export function tapRow(title: string) {
+  return tap(new RegExp(`^\\W*${title}`));
 }

@@ -17,3 +17,11 @@ jest.mock('react-native-keyboard-controller', () =>
 configure({asyncUtilTimeout: 15_000});
 setUpTests();
 configureReanimatedLogger({level: ReanimatedLogLevel.error});
+
+// The sheet library looks for a native scroll view, which no test has.
+const {warn} = console;
+console.warn = (message, ...details) => {
+  if (message !== "Couldn't find the scrollable node handle id!") {
+    warn(message, ...details);
+  }
+};
