@@ -58,6 +58,8 @@ it.each([
   'Name: Rao, Asha',
   '"Sai Leela"',
   'Mango Thokku 500g',
+  'Rose Quartz - 2',
+  'Ravi Kumar / Asha Rao',
   'Asha Rani 5harma',
   'V.P.O. Khanda Kheri',
 ])('is unsure of the name in %j', name => {

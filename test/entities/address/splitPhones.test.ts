@@ -11,6 +11,8 @@ it.each([
   'Mob.9876543210',
   '9876543210\nWhatsApp 98765 43210',
   '9876543210, 020-27123456',
+  '9876543210 (Imran)',
+  '9876543210\nDubai no +971 50 123 4567',
 ])('reads the mobile in %j', phone => {
   expect(addressWith({phone})).toEqual(RAVI);
 });

@@ -26,6 +26,7 @@ it.each([
   '2 Delhi Road',
   'Bank of Baroda',
   'Hotel Rajasthan',
+  'P.O+P.S- Salem',
   'A-12 MP Nagar',
   'Hall 4, IIT Madras',
 ])('finds no town or state in "%s"', street => {

@@ -21,6 +21,7 @@ export interface Town {
 const CITY_LABELS = wordSet(CITY_WORDS);
 const DISTRICT_LABELS = wordSet(DISTRICT_WORDS);
 const PARTS = wordSet(TOWN_PARTS);
+const PO_OR_PS = /\bp\. ?[os]$/i;
 const OWNERS = wordSet(`of ${INSTITUTES}`);
 
 export function isDistrictLabel(word: Word): boolean {
@@ -47,17 +48,23 @@ function labelsOf({leading, following}: Mention<unknown>): Word[] {
     : before;
 }
 
+/** Whether the name after these words is a post office's, a landmark's or an institute's. */
+export function claimsNextName(leading: Word[]): boolean {
+  const last = leading.at(-1);
+  return (
+    last?.kind === 'postal' ||
+    last?.kind === 'landmark' ||
+    OWNERS.has(last?.key ?? '') ||
+    PO_OR_PS.test(textOf(leading))
+  );
+}
+
 /** "Thane West" is a town. "Delhi Road", "PO Alwar" and "Bank of Baroda" are not. */
 function toTown(mention: Mention<unknown>): Town[] {
   const {words, leading, following} = mention;
-  const previous = leading.at(-1);
   const [next, afterNext] = following;
   const labels = labelsOf(mention);
-  const isOwned =
-    previous?.kind === 'postal' ||
-    previous?.kind === 'landmark' ||
-    OWNERS.has(previous?.key ?? '');
-  if (isOwned && labels.length === 0) {
+  if (claimsNextName(leading) && labels.length === 0) {
     return [];
   }
   if (next && !afterNext && PARTS.has(next.key)) {

@@ -175,3 +175,8 @@ export function wordBefore({words}: Message, run: Run): Word | undefined {
 export function wordAfter({words}: Message, run: Run): Word | undefined {
   return words[lastOf(run).index + 1];
 }
+
+/** The position of the first PIN among the words. With no PIN, every word is before it. */
+export function pinPosition({words}: Message): number {
+  return words.find(word => word.role === 'pin')?.index ?? Infinity;
+}

@@ -18,12 +18,13 @@ export const LANDMARK_WORDS = `
 
 /** Words that the name of a village, a post office or a district follows. */
 export const POSTAL_WORDS = `
-  village vill vil vlg vpo gram gaon gaanv mauza mouza mukam post po ps thana via tehsil tahsil teh
-  taluk taluka taluq tal tq tk district dist distt disst dt jila jilla zila zilla mohalla moh
-  ग्राम गांव गाव मुकाम मु पोस्ट पो डाकघर डाकखाना थाना वाया तहसील तह तालुका ता प्रखंड जिला जिल्हा जि जनपद
-  मोहल्ला
-  கிராமம் அஞ்சல் மாவட்டம் గ్రామం మండలం జిల్లా ಗ್ರಾಮ ತಾಲ್ಲೂಕು ಜಿಲ್ಲೆ ജില്ല গ্রাম পোস্ট থানা জেলা
-  ગામ તાલુકો જિલ્લો ਪਿੰਡ ਡਾਕਖਾਨਾ ਤਹਿਸੀਲ ਜ਼ਿਲ੍ਹਾ ଗ୍ରାମ ପୋଷ୍ଟ ଜିଲ୍ଲା
+  village vill vil vlg vpo gram gaon gaanv pind dakkhana dakghar mauza mouza mukam post po ps thana
+  via tehsil tahsil teh taluk taluka taluq tal tq tk district dist distt disst dt jila jilla zila
+  zilla mohalla moh
+  ग्राम गांव गाव मुकाम मु पोस्ट पो डाकघर डाकखाना थाना वाया तहसील तह तालुका ता प्रखंड जिला जिल्हा जि
+  जनपद मोहल्ला
+  கிராமம் அஞ்சல் மாவட்டம் గ్రామం మండలం జిల్లా ಗ್ರಾಮ ತಾಲ್ಲೂಕು ಜಿಲ್ಲೆ ജില്ല গ্রাম পোস্ট থানা জেলা ગામ
+  તાલુકો જિલ્લો ਪਿੰਡ ਡਾਕਖਾਨਾ ਤਹਿਸੀਲ ਜ਼ਿਲ੍ਹਾ ଗ୍ରାମ ପୋଷ୍ଟ ଜିଲ୍ଲା
 `;
 
 /** Words that end the name of a house or a building. */
@@ -73,10 +74,17 @@ export const AREA_WORDS = `
   রোড সরণি লেন পাড়া নগর কলোনি বাজার સોસાયટી રોડ શેરી નગર પાર્ક પાસે ਰੋਡ ਨਗਰ ਕਲੋਨੀ ରୋଡ ନଗର ସାହି
 `;
 
+/** Jobs, which belong in the address lines and are nobody's name. */
+export const JOB_WORDS = `
+  manager principal director officer secretary incharge consultant physician surgeon designer architect
+  engineer accountant chartered executive founder ceo chairman sales marketing interior
+`;
+
 /** Endings that make a word a place, and that people's names do not have. */
 export const PLACE_ENDINGS = `
   nagar nagara puram pur pura abad ganj gunj halli pally palayam palya pakkam bakkam pettai peta pet
   wadi vadi gaon guda bagh baug garh peth colony vihar bhavan bhawan nilayam sadan kulam sandra
+  purayil purackal parambil veettil veetil
   नगर पुरम पुर पुरा ाबाद गंज वाडी गांव बाग गढ
-  purayil purackal parambil veettil veetil நகர் புரம் నగర్ ನಗರ പുരം নগর પુર નગર
+  நகர் புரம் నగర్ ನಗರ പുരം নগর પુર નગર
 `;

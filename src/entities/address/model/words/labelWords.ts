@@ -75,8 +75,8 @@ export const LABEL_QUALIFIERS = `
   full complete proper correct exact first your ur my her his our customer customers buyer buyers
   receivers recipients delivery shipping billing postal mailing courier permanent present current
   residential home office new alternate alternative alt another other second secondary primary
-  nearest nearby active valid no nos number numbers num nmbr code kod id line details with and or of is
-  if any optional mera meri apna aapka pura poora ka hai
-  पूरा मेरा आपका अपना ग्राहक का है नं न नंबर नम्बर कोड सहित वैकल्पिक दूसरा नजदीकी डिलीवरी
-  nambar namber numbar nomber kode cod client party amar maru hamara
+  nearest nearby active valid no nos number numbers num nmbr code kod id line details with and or of
+  is if any optional mera meri apna aapka pura poora ka hai nambar namber numbar nomber kode cod
+  client party amar maru hamara
+  पूरा मेरा आपका अपना ग्राहक का है नं न क्र नंबर नम्बर कोड सहित वैकल्पिक दूसरा नजदीकी डिलीवरी
 `;

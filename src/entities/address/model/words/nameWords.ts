@@ -1,10 +1,10 @@
 // No list holds people's names: a name is known by where it stands and by what it is not.
 
 export const TITLES = `
-  mr mrs ms miss mx master dr prof adv er ca capt col maj lt major rev fr sr shri shree sri sh smt
-  shrimati srimati sushri km kum thiru tmt selvi md mohd pt late
+  mr mrs ms miss mx master dr prof adv advocate er ca capt col maj lt major rev fr sr shri shree sri
+  sh smt shrimati srimati sushri km kum thiru tmt selvi md mohd pt late brig gen cdr wg sqn ldr sgt
+  hav nk sep subedar pandit sardar retd
   श्री श्रीमती श्रीमान सुश्री कु सौ डॉ डा पं
-  brig gen cdr wg sqn ldr sgt hav nk sep subedar pandit sardar retd
 `;
 
 /** What follows one of these is a relative or a host, and goes to the address lines. */
@@ -16,17 +16,17 @@ export const RELATIONS = `
 
 /** The last word of a firm's name. */
 export const SHOP_WORDS = `
-  store stores traders trading enterprise enterprises agency agencies boutique collection collections
-  creations creation fashion fashions textiles textile garments fabrics silks sarees handlooms
-  handicrafts tailors jewellers jewelers emporium mart supermarket medicals medical medicos pharmacy
-  electronics electricals hardware furniture footwear opticals stationers sweets bakery bakers foods
-  studio salon parlour motors automobiles industries works exports solutions services technologies
-  associates brothers bros sons company co corporation ltd limited llp bhandar point gallery designs
+  store stores traders trading enterprise enterprises agency agencies boutique collection
+  collections creations creation fashion fashions textiles textile garments fabrics silks sarees
+  handlooms handicrafts tailors jewellers jewelers emporium mart supermarket medicals medical
+  medicos pharmacy electronics electricals hardware furniture footwear opticals stationers sweets
+  bakery bakers foods studio salon parlour motors automobiles industries works exports solutions
+  services technologies associates brothers bros sons company co corporation ltd limited llp bhandar
+  point gallery designs cafe kitchen bakes caterers crafts arts decor couture prints organics
+  naturals academy classes nursery travels labs distributors suppliers printers publishers chemist
+  chemists optics dairy mills jewels jewellery cosmetics apparels clothing bookstore bookshop
+  florist telecom mobiles computers systems trust foundation
   स्टोर स्टोर्स ट्रेडर्स भंडार एजेंसी एंटरप्राइजेज ज्वेलर्स वस्त्रालय मेडिकल संस ब्रदर्स
-  cafe kitchen bakes caterers crafts arts decor couture prints organics naturals academy classes nursery
-  travels labs distributors suppliers printers publishers chemist chemists optics dairy mills jewels
-  jewellery cosmetics apparels clothing bookstore bookshop florist telecom mobiles computers systems
-  trust foundation
 `;
 
 /** "Send it to my sister Asha Rao", "this is Asha Rao". */
@@ -42,7 +42,8 @@ export const WORDS_AFTER_NAME = 'here this ko ke hu hun hoon bol को के �
 /** Words that often come straight after the name of a neighbourhood or a village. */
 export const WORDS_AFTER_PLACE = `
   sector sec phase block pocket ward gali lane street tower wing post po ps via tehsil teh taluk
-  taluka tal district tk tq dist distt dt moh सेक्टर वार्ड गली पोस्ट तहसील जिला
+  taluka tal district tk tq dist distt dt moh
+  सेक्टर वार्ड गली पोस्ट तहसील जिला
 `;
 
 /** The last word of a firm's name when its trade comes first: "Book Depot", but not "Bus Depot". */
@@ -63,5 +64,6 @@ export const FORMS_OF_ADDRESS = `
 
 /** "Send it to Asha Rao" names the receiver, and "paid to Asha Rao" does not. */
 export const SENDING_WORDS = `
-  send sending ship shipped deliver delivered delivery dispatch courier post parcel gift address addressed go
+  send sending ship shipped deliver delivered delivery dispatch courier post parcel gift address
+  addressed go
 `;

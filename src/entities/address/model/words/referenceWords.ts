@@ -2,9 +2,9 @@
 export const REFERENCE_WORDS = `
   order ord invoice inv bill receipt ref reference txn trxn transaction utr rrn imps neft upi id awb
   tracking consignment docket otp sku coupon voucher account acct acc ifsc gst gstin aadhaar aadhar
-  gpay googlepay paytm phonepe phonepay bhim item product design booking
+  gpay googlepay paytm phonepe phonepay bhim item product design booking pnr waybill shipment lr
+  roll reg regd registration licence license fssai
   ऑर्डर आर्डर बिल रसीद ट्रांजैक्शन खाता
-  pnr waybill shipment lr roll reg regd registration licence license fssai
 `;
 
 /** Words that an amount or a size follows. */

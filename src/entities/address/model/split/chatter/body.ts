@@ -1,4 +1,4 @@
-import {lastOf, type Message, type Run} from '../message';
+import {lastOf, pinPosition, type Message, type Run} from '../message';
 import {freePhrases, looksLikeAddress, namesStreet} from '../phrases';
 
 /** From the first word that is plainly address to the last. */
@@ -24,7 +24,7 @@ export function bodyOf(message: Message, remains: Run[]): Body {
   return {
     first: Math.min(firstInTalk, ...indexes),
     last: Math.max(...indexes),
-    pin: message.words.find(word => word.role === 'pin')?.index ?? Infinity,
+    pin: pinPosition(message),
   };
 }
 

@@ -172,7 +172,10 @@ export function closingNames(message: Message, phrases: Run[]): NameShape[] {
     }
     const isAmongLines =
       isFree(wordBefore(message, phrase)) && isFree(wordAfter(message, phrase));
-    const isFirm = shape.words.length > 1 || isBeforePhone(message, phrase);
+    const ownsFirstPhone =
+      isBeforePhone(message, phrase) &&
+      wordBefore(message, phrase)?.role !== 'phone';
+    const isFirm = shape.words.length > 1 || ownsFirstPhone;
     // Someone who gives the town a capital gives their own name one too.
     const isOffhand = LOWER_CASE.test(shape.words[0].text) && hasCapitals;
     return clearIf(isFirm && !isAmongLines && !isOffhand, shape);

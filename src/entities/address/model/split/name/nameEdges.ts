@@ -17,7 +17,7 @@ import {
   isShop,
   USUAL_NAME_WORDS,
 } from './nameParts';
-import {isNumber, isOpener, isTalk} from '../wordKinds';
+import {isNumber, isOpener, isProper, isTalk} from '../wordKinds';
 
 const BUILDINGS = wordSet(BUILDING_WORDS);
 const NO_MARK = /^(?: {1,2}|-)$/;
@@ -53,14 +53,17 @@ function mayHoldStrayWord(
   );
 }
 
-/** "Ravi (Bunty)" and "Name: Rao, Asha" go on, and a surname such as Kota is also a town. */
+/** "Ravi (Bunty)", "Ravi / Asha" and "Name: Rao, Asha" go on, and a surname such as Kota is also a town. */
 function mayGoOn(name: Run, next: Word): boolean {
-  if (next.role === 'place') {
-    return next.before === ' ';
+  if (!isFree(next)) {
+    return next.role === 'place' && next.before === ' ';
   }
-  const isHalfAnswer =
-    name.length === 1 && next.label === 'name' && endsLine(next);
-  return isFree(next) && (isHalfAnswer || next.before.trim() === '(');
+  const mark = next.before.trim();
+  const isHalfAnswer = name.length === 1 && next.label === 'name';
+  // A lone number counts goods: "Rose Quartz - 2".
+  const closesLine =
+    endsLine(next) && (isHalfAnswer || (mark === '-' && isNumber(next)));
+  return closesLine || mark === '(' || (mark === '/' && isProper(next));
 }
 
 /** "M" before a phone may mean mobile, and "h" may mean hai. */

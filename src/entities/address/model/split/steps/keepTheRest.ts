@@ -4,7 +4,9 @@ import {
   isFree,
   isRun,
   lastOf,
+  pinPosition,
   runsOf,
+  startsLine,
   take,
   wordAfter,
   wordBefore,
@@ -13,6 +15,7 @@ import {
   type Word,
 } from '../message';
 import {printedTextOf, SEPARATOR} from '../phrases';
+import {isNumber} from '../wordKinds';
 
 /** An address of up to this many characters is not worth a second line. */
 const SHORT_ADDRESS = 25;
@@ -43,6 +46,21 @@ function saysSomething(message: Message, part: Run): boolean {
   );
 }
 
+/** Below the PIN, a word beside a phone says whose it is: "Dubai no +971…", "98… (Imran)". */
+function isCaption(message: Message, part: Run): boolean {
+  const isBefore =
+    startsLine(part[0]) &&
+    !endsLine(lastOf(part)) &&
+    wordAfter(message, part)?.role === 'phone';
+  const isAfter =
+    part[0].before.includes('(') && wordBefore(message, part)?.role === 'phone';
+  return (
+    (isBefore || isAfter) &&
+    part.slice(1).every(word => word.kind === 'numbered') &&
+    !isNumber(part[0])
+  );
+}
+
 function partText(part: Run): string {
   const hash = part[0].before.trimEnd().endsWith('#') ? '#' : '';
   return hash + printedTextOf(part);
@@ -64,12 +82,14 @@ function inTwoLines(parts: string[]): Pick<AddressText, 'line1' | 'line2'> {
 export function keepTheRest(
   message: Message,
 ): Pick<AddressText, 'line1' | 'line2'> {
+  const pin = pinPosition(message);
   const parts = runsOf(message.words.filter(isFree), (_, word) =>
     SEPARATOR.test(word.before),
   )
     .map(part => withoutLooseEnds(message, part))
     .filter(isRun)
-    .filter(part => saysSomething(message, part));
+    .filter(part => saysSomething(message, part))
+    .filter(part => part[0].index < pin || !isCaption(message, part));
   take(parts.flat(), 'line');
   return inTwoLines(parts.map(partText));
 }

@@ -6,6 +6,7 @@ import {
   fillsLine,
   isFree,
   lastOf,
+  pinPosition,
   take,
   type Message,
   type Run,
@@ -44,8 +45,7 @@ function namesByPosition(
     ];
   }
   // Below a whole address, "Name" may ask what to print on the goods.
-  const above = message.words.slice(0, answer.words[0].index);
-  return above.some(word => word.role === 'pin')
+  return answer.words[0].index > pinPosition(message)
     ? opening.filter(({words}) => words[0].label === null && fillsLine(words))
     : [];
 }

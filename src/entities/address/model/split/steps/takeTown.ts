@@ -2,6 +2,7 @@ import {CITIES} from '../../cities';
 import {soundOf} from '../../lexicon';
 import type {PinRef} from '../../pinDirectory';
 import {
+  claimsNextName,
   isDistrictLabel,
   isSameTown,
   knownTowns,
@@ -87,7 +88,7 @@ function townByPosition(
   }
   const last = lastOf(phrase);
   const place = record?.place ?? '';
-  if (soundsLike(last.key, place) && !isOpener(phrase.at(-2))) {
+  if (soundsLike(last.key, place) && !claimsNextName(phrase.slice(0, -1))) {
     return {words: [last], labels: []};
   }
   // In a large city, an unknown name there is a neighbourhood.
