@@ -86,3 +86,23 @@ it('opens a panel again after it was closed', async () => {
   await phone.see('No labels yet');
   assert.deepEqual(phone.errors, []);
 });
+
+it('runs no font, spreadsheet, QR or PDF code at start-up', async () => {
+  const {page, see} = await openPhone(browser, preview.url);
+  await see('No labels yet');
+
+  // Metro's own table of modules, which runs each one on first use as it does on a phone.
+  const started = await page.evaluate(() =>
+    [...globalThis.__r.getModules().values()]
+      .filter(module => module.isInitialized)
+      .map(module => module.verboseName),
+  );
+
+  assert(started.some(name => name.includes('QueueScreen')));
+  assert.deepEqual(
+    started.filter(name =>
+      /fontkit|xlsx|papaparse|qrcode|pdf-lib|jpeg-js/.test(name),
+    ),
+    [],
+  );
+});
