@@ -65,6 +65,15 @@ it('joins the parts of a name and of an address', async () => {
   expect(addresses).toEqual([{...ASHA, line2: 'Camp'}]);
 });
 
+it('prints once what two address columns both hold', async () => {
+  const {addresses} = await readLines(
+    'Name,Address,Full Address,Phone',
+    'Asha Rao,12 MG Road,"12 MG Road, Pune 411001",9822014563',
+  );
+
+  expect(addresses).toEqual([ASHA]);
+});
+
 it('tells goods and order numbers from the address with no header', async () => {
   const result = await readLines(
     '560001,Asha Rao,Silk Saree,12 MG Road,Pune,411001,9822014563',

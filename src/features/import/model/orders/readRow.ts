@@ -41,17 +41,20 @@ function either(first: Cells, second: Cells): Cells {
   };
 }
 
-/** Drops a cell that only repeats earlier ones, as "Address 1" does after "Street". */
+/** Drops a cell that another holds whole, as "Street" holds "Address 1". */
 function withoutRepeats(cells: string[]): string[] {
-  const seen = new Set<string>();
-  return cells.filter(cell => {
-    const sizeBefore = seen.size;
-    cell
-      .toLowerCase()
-      .split(PART_BREAK)
-      .forEach(part => seen.add(part));
-    return seen.size > sizeBefore;
-  });
+  if (cells.length < 2) {
+    return cells;
+  }
+  const keys = cells.map(
+    cell => `,${cell.toLowerCase().split(PART_BREAK).join()},`,
+  );
+  const isRepeat = keys.map(
+    (key, index) =>
+      keys.indexOf(key) < index ||
+      keys.some(other => other !== key && other.includes(key)),
+  );
+  return cells.filter((_, index) => !isRepeat[index]);
 }
 
 /** Customers often start the address with their name again. */
