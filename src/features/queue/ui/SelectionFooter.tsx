@@ -5,6 +5,7 @@ import {COPIES, countLabels} from '@/entities/queue/model/queueRow';
 import {useQueue} from '@/entities/queue/model/useQueue';
 import {useStackNavigation} from '@/shared/navigation/useStackNavigation';
 import {useSave} from '@/shared/storage/useSave';
+import {GAP} from '@/shared/theme/metrics';
 import {Button} from '@/shared/ui/Button';
 import {CountStepper} from '@/shared/ui/CountStepper';
 import {Notice} from '@/shared/ui/Notice';
@@ -28,40 +29,33 @@ export function SelectionFooter({
   }
   return (
     <>
-      <View style={styles.tools}>
+      <CountStepper
+        label={t('queue.copies')}
+        value={rows[0].copies}
+        limits={COPIES}
+        onChange={copies => save(() => queue.setCopies(rowIds, copies))}
+      />
+      <View style={styles.buttons}>
         <Button
           kind="soft"
           icon="swap-vertical"
           label={t('queue.move')}
           onPress={() => selection.setMode('moving')}
         />
-        <View style={styles.copies}>
-          <CountStepper
-            label={t('queue.copies')}
-            value={rows[0].copies}
-            limits={COPIES}
-            onChange={copies => save(() => queue.setCopies(rowIds, copies))}
-          />
-        </View>
+        <Button
+          label={t('queue.print', {count: countLabels(rows)})}
+          onPress={() => {
+            selection.end();
+            navigation.navigate('Print', {rowIds});
+          }}
+          style={styles.print}
+        />
       </View>
-      <Button
-        icon="printer-outline"
-        label={t('queue.print', {count: countLabels(rows)})}
-        onPress={() => {
-          selection.end();
-          navigation.navigate('Print', {rowIds});
-        }}
-      />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  tools: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    gap: 8,
-  },
-  copies: {minWidth: 220},
+  buttons: {flexDirection: 'row', gap: GAP},
+  print: {flex: 1},
 });
