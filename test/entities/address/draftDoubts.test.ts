@@ -2,6 +2,7 @@ import type {Address, AddressText} from '@/entities/address/model/address';
 import {checkAddress} from '@/entities/address/model/checkAddress';
 import {
   startDraft,
+  withCandidate,
   withConfirmed,
   withField,
   withPlaceReplaced,
@@ -98,4 +99,14 @@ it('writes a round location so that it reads back', () => {
     lat: 19,
     lng: 73.5,
   });
+});
+
+it.each([
+  ['Matru Chhaya', 'Matru Chhaya, Flat 2'],
+  ['', 'Flat 2'],
+])('trades a name in the lines for the guess "%s"', (name, line1) => {
+  const draft = startDraft({...RAVI, name, line1: 'Ravi Kumar, Flat 2'});
+  expect(
+    withCandidate(draft, 'name', 'Ravi Kumar', tenPins).fields,
+  ).toMatchObject({name: 'Ravi Kumar', line1});
 });

@@ -25,21 +25,25 @@ interface Choice {
   onPress: () => void;
 }
 
+/** A pasted price list can hold hundreds of numbers. */
+const MOST_CANDIDATES = 8;
+
 function choicesFor(
   {doubt, editor}: Props,
   pins: PinDirectory,
   t: TFunction,
 ): Choice[] {
   const {field, reason, candidates} = doubt;
-  if (candidates.length > 1) {
-    return candidates.map(candidate => ({
-      title: field === 'phone' ? formatPhone(candidate) : candidate,
-      detail:
-        field === 'pin'
-          ? pinPlace(pins.find(candidate)) || t('address.unknownPin')
-          : undefined,
-      onPress: () => editor.setField(field, candidate),
-    }));
+  const picks = candidates.map(candidate => ({
+    title: field === 'phone' ? formatPhone(candidate) : candidate,
+    detail:
+      field === 'pin'
+        ? pinPlace(pins.find(candidate)) || t('address.unknownPin')
+        : undefined,
+    onPress: () => editor.choose(field, candidate),
+  }));
+  if (picks.length > 1) {
+    return picks.slice(0, MOST_CANDIDATES);
   }
   const confirm = {
     title: t(
@@ -47,6 +51,9 @@ function choicesFor(
     ),
     onPress: () => editor.confirm(doubt),
   };
+  if (reason === 'unsure' && editor.address[field] === '') {
+    return [...picks, confirm];
+  }
   const replacePlace = {
     title: t('address.usePlace', {place: pins.find(editor.address.pin)?.place}),
     onPress: editor.takePlaceFromPin,
@@ -63,16 +70,12 @@ function reasonText(
   const [written = ''] = candidates;
   switch (reason) {
     case 'missing':
+      return t(`address.doubt.missing.${field}`);
     case 'several':
-    case 'unsure':
-      return t(`address.doubt.${reason}.${field}`);
     case 'malformed':
-      return t(
-        field === 'pin'
-          ? 'address.doubt.malformedPin'
-          : 'address.doubt.malformedPhone',
-        {written},
-      );
+      return t(`address.doubt.${reason}.${field === 'pin' ? 'pin' : 'phone'}`, {
+        written,
+      });
     default:
       return t(`address.doubt.${reason}`, {
         place: pinPlace(pins.find(written)),

@@ -1,12 +1,11 @@
 import type {ComponentProps, ReactNode} from 'react';
-import type {TFunction} from 'i18next';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {formatRupees} from '@/shared/lib/format';
-import {Badge, type BadgeProps} from '@/shared/ui/Badge';
+import {Badge} from '@/shared/ui/Badge';
 import {ListRow} from '@/shared/ui/ListRow';
 import {hasDoubts, labelPlace, labelTitle} from '../model/describeLabel';
 import type {Label} from '../model/label';
+import {labelBadges} from './labelBadges';
 
 interface Props extends Pick<
   ComponentProps<typeof ListRow>,
@@ -20,28 +19,6 @@ interface Props extends Pick<
 /** A lone badge sits beside a title this short. Otherwise badges go underneath. */
 const SHORT_TITLE_LENGTH = 14;
 
-function badgesOf(label: Label, t: TFunction): BadgeProps[] {
-  if (label.kind === 'item') {
-    return [{label: t('label.item')}];
-  }
-  const badges = label.snapshot.doubts.map<BadgeProps>(({field}) => ({
-    label: t(`label.check.${field}`),
-    tone: 'doubt',
-  }));
-  if (label.payment?.kind === 'cod') {
-    const {rupees} = label.payment;
-    badges.push(
-      rupees === null
-        ? {label: t('label.check.amount'), tone: 'doubt'}
-        : {label: t('label.cod', {amount: formatRupees(rupees)})},
-    );
-  }
-  if (label.payment?.kind === 'prepaid') {
-    badges.push({label: t('label.prepaid'), tone: 'neutral'});
-  }
-  return badges;
-}
-
 /** A label in a list: who it is for, where it goes and what to know about it. */
 export function LabelRow({
   label,
@@ -53,7 +30,7 @@ export function LabelRow({
   const title = labelTitle(label);
   const icon =
     label.kind === 'item' ? 'tag-text-outline' : 'package-variant-closed';
-  const badges = badgesOf(label, t);
+  const badges = labelBadges(label, t);
   if (copies > 1) {
     badges.push({label: t('label.copies', {copies}), tone: 'neutral'});
   }

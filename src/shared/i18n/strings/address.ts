@@ -19,17 +19,14 @@ const en = {
       phone: 'No phone number found. Couriers need one.',
     },
     several: {
-      name: 'Found several names. Which one is right?',
       pin: 'Found multiple PINs. Which one is right?',
       phone: 'Found several phones. Which one should be printed?',
     },
-    unsure: {
-      name: 'Not sure this is the receiver’s name.',
-      pin: 'Not sure this is the receiver’s PIN code.',
-      phone: 'Not sure this is the receiver’s phone.',
+    unsure: 'Not sure this is the receiver’s name.',
+    malformed: {
+      pin: '“{{written}}” is not a PIN code. A PIN has 6 digits.',
+      phone: '“{{written}}” is not a 10-digit mobile number.',
     },
-    malformedPin: '“{{written}}” is not a PIN code. A PIN has 6 digits.',
-    malformedPhone: '“{{written}}” is not a 10-digit mobile number.',
     'not-in-directory': 'This PIN is not in the PIN directory.',
     'other-state': 'This PIN belongs to another state: {{place}}.',
     'other-town': 'This PIN belongs to another town: {{place}}.',
@@ -70,17 +67,14 @@ const hi: typeof en = {
       phone: 'फ़ोन नंबर नहीं मिला। कूरियर को इसकी ज़रूरत होती है।',
     },
     several: {
-      name: 'एक से ज़्यादा नाम मिले। कौन-सा सही है?',
       pin: 'एक से ज़्यादा पिन कोड मिले। कौन-सा सही है?',
       phone: 'एक से ज़्यादा फ़ोन नंबर मिले। कौन-सा छापें?',
     },
-    unsure: {
-      name: 'पक्का नहीं कि यह पाने वाले का नाम है।',
-      pin: 'पक्का नहीं कि यह पाने वाले का पिन कोड है।',
-      phone: 'पक्का नहीं कि यह पाने वाले का फ़ोन है।',
+    unsure: 'पक्का नहीं कि यह पाने वाले का नाम है।',
+    malformed: {
+      pin: '“{{written}}” पिन कोड नहीं है। पिन में 6 अंक होते हैं।',
+      phone: '“{{written}}” 10 अंकों का मोबाइल नंबर नहीं है।',
     },
-    malformedPin: '“{{written}}” पिन कोड नहीं है। पिन में 6 अंक होते हैं।',
-    malformedPhone: '“{{written}}” 10 अंकों का मोबाइल नंबर नहीं है।',
     'not-in-directory': 'यह पिन कोड डाक की सूची में नहीं है।',
     'other-state': 'यह पिन कोड दूसरे राज्य का है: {{place}}',
     'other-town': 'यह पिन कोड दूसरे शहर का है: {{place}}',

@@ -1,5 +1,5 @@
 import {searchable} from '@/shared/lib/search';
-import type {Address, AddressText, Doubt} from '../address';
+import type {Address, AddressText, Doubt, DoubtField} from '../address';
 import {checkAddress} from '../checkAddress';
 import type {PinDirectory} from '../pinDirectory';
 import {splitAddress} from '../split/splitAddress';
@@ -19,6 +19,8 @@ export interface AddressDraft {
 }
 
 const PLACE_FIELDS: PlaceField[] = ['city', 'state'];
+const LINE_FIELDS = ['line1', 'line2'] as const;
+const STRAY_COMMAS = /^[, ]+|, *(?=,|$)/g;
 
 function placeMissingFrom(message: string, address: Address): PlaceField[] {
   const unaided = splitAddress(message, {find: () => undefined});
@@ -62,6 +64,26 @@ export function withField(
     filledByPin: draft.filledByPin.filter(filled => filled !== field),
   };
   return field === 'pin' ? withPlaceOfPin(next, pins) : next;
+}
+
+/**
+ * A name that is picked out of the address lines trades places with the one that
+ * was guessed, which may be the house's name and must not be lost.
+ */
+export function withCandidate(
+  draft: AddressDraft,
+  field: DoubtField,
+  candidate: string,
+  pins: PinDirectory,
+): AddressDraft {
+  const fields = {...draft.fields};
+  const line = LINE_FIELDS.find(each => fields[each].includes(candidate));
+  if (field === 'name' && line) {
+    fields[line] = fields[line]
+      .replace(candidate, () => fields.name)
+      .replace(STRAY_COMMAS, '');
+  }
+  return withField({...draft, fields}, field, candidate, pins);
 }
 
 /** Lets the PIN overrule the city and state that were written. */

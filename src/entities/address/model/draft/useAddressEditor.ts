@@ -5,6 +5,7 @@ import {
   type Address,
   type AddressText,
   type Doubt,
+  type DoubtField,
 } from '../address';
 import {checkAddress} from '../checkAddress';
 import {addressLine} from '../describeAddress';
@@ -12,6 +13,7 @@ import {usePinDirectory} from '../pinDirectoryContext';
 import {
   hasEdits,
   startDraft,
+  withCandidate,
   withConfirmed,
   withField,
   withPlaceReplaced,
@@ -35,6 +37,7 @@ export interface AddressEditor {
   error: AddressError | null;
   hasEdits: boolean;
   setField: (field: keyof AddressText, text: string) => void;
+  choose: (field: DoubtField, candidate: string) => void;
   confirm: (doubt: Doubt) => void;
   takePlaceFromPin: () => void;
   /** Whether the address can be saved. From then on, `error` says why not. */
@@ -74,6 +77,8 @@ export function useAddressEditor(
     hasEdits: hasEdits(draft),
     setField: (field, text) =>
       setDraft(last => withField(last, field, text, pins)),
+    choose: (field, candidate) =>
+      setDraft(last => withCandidate(last, field, candidate, pins)),
     confirm: doubt => setDraft(last => withConfirmed(last, doubt)),
     takePlaceFromPin: () => setDraft(last => withPlaceReplaced(last, pins)),
     validate() {

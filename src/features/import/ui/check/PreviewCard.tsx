@@ -1,11 +1,10 @@
-import type {TFunction} from 'i18next';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {addressLine} from '@/entities/address/model/describeAddress';
-import type {AddressLabel, Label, Payment} from '@/entities/label/model/label';
-
-import {formatPhone, formatRupees, joinFilled} from '@/shared/lib/format';
+import type {AddressLabel} from '@/entities/label/model/label';
+import {labelBadges} from '@/entities/label/ui/labelBadges';
+import {formatPhone, joinFilled} from '@/shared/lib/format';
 import {GAP} from '@/shared/theme/metrics';
 import {Badge, type BadgeProps} from '@/shared/ui/Badge';
 import {Card} from '@/shared/ui/Card';
@@ -16,33 +15,13 @@ import {describeFailure} from '../importWords';
 /** Lets the next card peek in on the narrowest phone. */
 export const PREVIEW_CARD_WIDTH = 272;
 
-function paymentBadge(payment: Payment, t: TFunction): BadgeProps {
-  if (payment.kind === 'prepaid') {
-    return {label: t('label.prepaid'), tone: 'neutral'};
-  }
-  return payment.rupees === null
-    ? {label: t('label.check.amount'), tone: 'doubt'}
-    : {label: t('label.cod', {amount: formatRupees(payment.rupees)})};
-}
-
-function badgesOf(label: Label, t: TFunction): BadgeProps[] {
-  if (label.kind === 'item') {
-    return [{label: t('label.item')}];
-  }
-  const doubts = label.snapshot.doubts.map<BadgeProps>(({field}) => ({
-    label: t(`label.check.${field}`),
-    tone: 'doubt',
-  }));
-  return label.payment ? [...doubts, paymentBadge(label.payment, t)] : doubts;
-}
-
 export function PreviewCard({result}: {result: OrderResult}): ReactNode {
   const {t} = useTranslation();
   const {label, rowNumber} = result;
   const badges: BadgeProps[] =
     result.kind === 'failed'
       ? [{label: describeFailure(result.failure, t), tone: 'danger'}]
-      : badgesOf(label, t);
+      : labelBadges(label, t);
 
   return (
     <Card accessible style={styles.card}>
