@@ -10,6 +10,7 @@ const COMPILED_PACKAGES = [
   'dfa',
   'unicode-properties',
   'unicode-trie',
+  'image-meta',
   'fast-png',
   'iobuffer',
 ];
@@ -21,6 +22,7 @@ module.exports = {
   testMatch: ['**/*.test.ts?(x)'],
   testPathIgnorePatterns: ['<rootDir>/test/browser/'],
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+  transform: {'\\.mjs$': 'babel-jest'},
   transformIgnorePatterns: [`node_modules/(?!${COMPILED_PACKAGES.join('|')})`],
   moduleNameMapper: {
     // The phone loads the sheet library from its source too.

@@ -1,5 +1,10 @@
 import type {Label} from '@/entities/label/model/label';
-import {collectJobWarnings, drawJobPage} from '@/entities/label/model/sheetJob';
+import {collectWarnings} from '@/entities/label/model/labelWarning';
+import {
+  drawJobLabel,
+  drawJobPage,
+  type SheetJob,
+} from '@/entities/label/model/sheetJob';
 import {RAVI} from '../../../dev/samples/sampleAddresses';
 import {addressLabel, itemLabel} from '../../../dev/samples/sampleShop';
 import {kitFor, qrMark, sheetJob} from '../../support/labelDrawing';
@@ -55,10 +60,19 @@ it.each([
   },
 );
 
+async function warningsOf(job: SheetJob, signal?: AbortSignal) {
+  const kit = await kitFor(job.labels);
+  return collectWarnings(
+    job.labels,
+    (label, index) => drawJobLabel(job, label, index, kit),
+    signal,
+  );
+}
+
 it('lists the labels that need a look, on every page', async () => {
   const job = sheetJob('a4-24', MIXED, {start: 23});
 
-  expect(await collectJobWarnings(job, await kitFor(MIXED))).toEqual([
+  expect(await warningsOf(job)).toEqual([
     {index: 1, warnings: [{kind: 'missing-glyph', letters: ['李']}]},
     {index: 2, warnings: [{kind: 'overflow'}, {kind: 'qr-left-out'}]},
   ]);
@@ -67,7 +81,5 @@ it('lists the labels that need a look, on every page', async () => {
 it('stops looking for warnings once cancelled', async () => {
   const job = sheetJob('a4-24', MIXED);
 
-  expect(
-    await collectJobWarnings(job, await kitFor(MIXED), AbortSignal.abort()),
-  ).toEqual([]);
+  expect(await warningsOf(job, AbortSignal.abort())).toEqual([]);
 });

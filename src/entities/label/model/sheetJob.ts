@@ -14,11 +14,7 @@ import {shiftMarks} from '@/shared/drawing/marks';
 import {drawLabel, paddedBox} from './drawLabel';
 import type {Label} from './label';
 import type {LabelKit} from './labelKit';
-import {
-  collectWarnings,
-  type DrawnLabel,
-  type WarnedLabel,
-} from './labelWarning';
+import type {DrawnLabel} from './labelWarning';
 
 export interface SheetJob {
   sheet: Sheet;
@@ -90,14 +86,13 @@ export function drawJobPage(
   return {drawing: applyCorrection(page, job.correction), labels};
 }
 
-export function collectJobWarnings(
+/** The label at this place in the job, as its cell holds it. */
+export function drawJobLabel(
   job: SheetJob,
+  label: Label,
+  index: number,
   kit: LabelKit,
-  signal?: AbortSignal,
-): Promise<WarnedLabel[]> {
-  function draw(label: Label, index: number): DrawnLabel {
-    const cell = nextFreeCell({...placementOf(job), labelCount: index});
-    return drawInCell(label, job.sheet, cellBox(job.sheet, cell), kit);
-  }
-  return collectWarnings(job.labels, draw, signal);
+): DrawnLabel {
+  const cell = nextFreeCell({...placementOf(job), labelCount: index});
+  return drawInCell(label, job.sheet, cellBox(job.sheet, cell), kit);
 }

@@ -3,7 +3,7 @@ import type {LabelKit} from '@/entities/label/model/labelKit';
 import type {DrawnLabel} from '@/entities/label/model/labelWarning';
 import {
   countJobPages,
-  drawJobPage,
+  drawJobLabel,
   type SheetJob,
 } from '@/entities/label/model/sheetJob';
 import type {Printer} from '@/entities/printer/model/printer';
@@ -95,8 +95,7 @@ export function drawPlanned(
 ): DrawnLabel {
   return plan.kind === 'printer'
     ? drawPrinterLabel(plan.printer, label, kit)
-    : (drawJobPage(partOfJob(plan, {first: index, end: index + 1}), 0, kit)
-        .labels[0] as DrawnLabel);
+    : drawJobLabel(plan, label, index, kit);
 }
 
 /**
