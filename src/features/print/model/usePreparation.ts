@@ -2,6 +2,7 @@ import {useEffect, useRef, useState} from 'react';
 import {useIsFocused} from '@react-navigation/native';
 import dayjs from 'dayjs';
 import type {Label} from '@/entities/label/model/label';
+import type {LabelKit} from '@/entities/label/model/labelKit';
 import {
   collectWarnings,
   type DrawnLabel,
@@ -11,8 +12,6 @@ import {
   drawJobPage,
   type SheetJob,
 } from '@/entities/label/model/sheetJob';
-import {useLoadKit} from '@/entities/label/model/useLabelKit';
-import {useLabelOptions} from '@/entities/settings/model/useSettings';
 import type {PrintDocument} from '@/shared/device/printDialog';
 import type {Drawing} from '@/shared/drawing/drawing';
 import {writePdf} from '@/shared/drawing/pdf/writePdf';
@@ -29,14 +28,12 @@ export interface Progress {
 export interface Preparation {
   progress: Progress | null;
   cancel: () => void;
-  check: (plan: PrintPlan) => Promise<Concern[] | null>;
-  buildPdf: (job: SheetJob) => Promise<PrintDocument | null>;
+  check: (plan: PrintPlan, kit: LabelKit) => Promise<Concern[] | null>;
+  buildPdf: (job: SheetJob, kit: LabelKit) => Promise<PrintDocument | null>;
 }
 
 /** The slow work before a print, which shows progress and can be cancelled. */
 export function usePreparation(): Preparation {
-  const options = useLabelOptions();
-  const loadKit = useLoadKit();
   const isFocused = useIsFocused();
   const [progress, setProgress] = useState<Progress | null>(null);
   const running = useRef<AbortController>(null);
@@ -62,9 +59,8 @@ export function usePreparation(): Preparation {
     return stopper.signal.aborted ? null : result;
   }
 
-  function check(plan: PrintPlan): Promise<Concern[] | null> {
+  function check(plan: PrintPlan, kit: LabelKit): Promise<Concern[] | null> {
     return run('checking', plan.labels.length, async (signal, report) => {
-      const kit = await loadKit(plan.labels, options);
       function draw(label: Label, index: number): DrawnLabel {
         report(index);
         return drawPlanned(plan, label, index, kit);
@@ -72,16 +68,18 @@ export function usePreparation(): Preparation {
       return findConcerns(
         plan,
         await collectWarnings(plan.labels, draw, signal),
-        options,
+        kit.options,
       );
     });
   }
 
-  function buildPdf(job: SheetJob): Promise<PrintDocument | null> {
+  function buildPdf(
+    job: SheetJob,
+    kit: LabelKit,
+  ): Promise<PrintDocument | null> {
     const name = `Parchi ${dayjs().format('YYYY-MM-DD HH.mm')}`;
     const pageCount = countJobPages(job);
     return run('building', pageCount, async (signal, onProgress) => {
-      const kit = await loadKit(job.labels, options);
       const drawPage = (pageIndex: number): Drawing =>
         drawJobPage(job, pageIndex, kit).drawing;
       const pdf = await writePdf({

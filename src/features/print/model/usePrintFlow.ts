@@ -1,5 +1,6 @@
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {LabelKit} from '@/entities/label/model/labelKit';
 import type {SheetJob} from '@/entities/label/model/sheetJob';
 import {useLoadKit} from '@/entities/label/model/useLabelKit';
 import {
@@ -83,10 +84,10 @@ export function usePrintFlow(
     return outcome === 'printed';
   }
 
-  async function printSheets(job: SheetJob): Promise<void> {
+  async function printSheets(job: SheetJob, kit: LabelKit): Promise<void> {
     const parts = dialogParts(job, printDialog.shrinksLongJobs);
     for (const [index, range] of parts.entries()) {
-      const part = await buildPdf(partOfJob(job, range));
+      const part = await buildPdf(partOfJob(job, range), kit);
       if (!part) {
         return;
       }
@@ -97,11 +98,14 @@ export function usePrintFlow(
     }
   }
 
-  async function printStrip({printer, labels}: PrinterPlan): Promise<void> {
+  async function printStrip(
+    {printer, labels}: PrinterPlan,
+    kit: LabelKit,
+  ): Promise<void> {
     const end = await bluetooth.send({
       printer,
       labels,
-      kit: await loadKit(labels, options),
+      kit,
     });
     if (end > 0) {
       await settle({first: 0, end}, 1, 1);
@@ -109,14 +113,17 @@ export function usePrintFlow(
   }
 
   async function print(): Promise<void> {
-    const concerns = await check(plan);
+    const kit = await loadKit(plan.labels, options);
+    const concerns = await check(plan, kit);
     if (concerns && (concerns.length === 0 || (await askToGoOn(concerns)))) {
-      await (plan.kind === 'sheet' ? printSheets(plan) : printStrip(plan));
+      await (plan.kind === 'sheet'
+        ? printSheets(plan, kit)
+        : printStrip(plan, kit));
     }
   }
 
   async function savePdf(job: SheetJob): Promise<void> {
-    const built = await buildPdf(job);
+    const built = await buildPdf(job, await loadKit(job.labels, options));
     const file = built && {
       name: `${built.name}.pdf`,
       mimeType: 'application/pdf',
