@@ -48,6 +48,11 @@ it.each([
     'RNBluetoothClassicModule.java',
     'mWriter.execute(',
   ],
+  [
+    'styled text can be shared',
+    'ReceiveSharingIntentHelper.java',
+    'getCharSequenceExtra(Intent.EXTRA_TEXT)',
+  ],
 ])('%s', (_, file, addedCode) => {
   expect(readPatched(file)).toContain(addedCode);
 });
