@@ -39,6 +39,17 @@ it('deletes the file when the work fails', async () => {
   expect(files.size).toBe(0);
 });
 
+it('deletes a file left by a dialog that never closed', async () => {
+  await new Promise(opened => {
+    void withTemporaryFile(
+      {...PDF, name: 'backup.json'},
+      () => new Promise(opened),
+    );
+  });
+  await withTemporaryFile(PDF, async () => undefined);
+  expect(files.size).toBe(0);
+});
+
 it.each(['/app/cache/scan.jpg', '/app/tmp/scan.jpg'])(
   'discards %s',
   async path => {

@@ -4,10 +4,15 @@ import {
   TemporaryDirectoryPath,
   unlink,
 } from '@dr.pogodin/react-native-fs';
-import {v4 as uuid} from 'uuid';
 import {bestEffort} from '../bestEffort';
 import {writeBytes} from './bytes';
 import {isInside} from './paths';
+
+/**
+ * Android may end the app behind a print or save dialog. Only one dialog is open
+ * at a time, so all share a folder, and each clears what an earlier one left.
+ */
+const DIALOG_FOLDER = `${CachesDirectoryPath}/dialog`;
 
 /**
  * Deletes a file or folder, if it is in one of the app's temporary folders.
@@ -25,13 +30,12 @@ export async function withTemporaryFile<Result>(
   file: {name: string; bytes: Uint8Array},
   work: (path: string) => Promise<Result>,
 ): Promise<Result> {
-  const folder = `${CachesDirectoryPath}/${uuid()}`;
-  const path = `${folder}/${file.name.replaceAll('/', '-')}`;
+  const path = `${DIALOG_FOLDER}/${file.name.replaceAll('/', '-')}`;
   try {
-    await mkdir(folder);
+    await mkdir(DIALOG_FOLDER);
     await writeBytes(path, file.bytes);
     return await work(path);
   } finally {
-    await discardTemporary(folder);
+    await discardTemporary(DIALOG_FOLDER);
   }
 }
