@@ -6,6 +6,8 @@ it.each([
   'नमस्ते जी, इस पते पर भेज दीजिए',
   'வணக்கம்',
   '2 cotton kurtis',
+  'no glass bottles',
+  'Chechi ithu aanu address',
   'Do you ship to Assam?',
   '[14/08, 6:42 pm] Asha Rao: ok',
   '21/09/2026, 20:05 - +91 91234 56780: <Media omitted>',
@@ -18,6 +20,7 @@ it.each([
 it.each([
   'Thank you so much',
   'jaldi bhej dena',
+  'see the photo below',
   'Please send soon, college closes after that',
   'How many days from Jaipur?',
   'Add delivery instructions\nEdit | Remove',
@@ -46,6 +49,7 @@ it.each([
   '502 Blue Bells, Baner Road',
   '12 HE Block, IT Park',
   '12 PM Road',
+  'Shop 2, below the old bridge',
   'RS No 45/2, Station Road',
 ])('keeps "%s", which only sounds like chatter', street => {
   expect(linesOf(addressWith({street}))).toBe(street);
@@ -76,4 +80,10 @@ it('marks what was left out and what is in doubt in the original', () => {
     {text: '\nRavi Kumar\nFlat 2, MG Road\nPune 411001\n', kind: 'kept'},
     {text: '98765 4321', kind: 'doubtful'},
   ]);
+});
+
+it('leaves out the seller’s name at the start of a request', () => {
+  expect(addressWith({name: 'Sunita, please send it to Ravi Kumar'})).toEqual(
+    RAVI,
+  );
 });

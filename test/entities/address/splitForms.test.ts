@@ -70,3 +70,46 @@ it.each(['New Town', 'Ph 2', 'Road - 12'])(
     );
   },
 );
+
+it('reads labels that have a slip in them', () => {
+  const text =
+    'Nmae: Ravi Kumar\nAdrdess: Flat 2, MG Road\nCitty: Pune\nPin: 411001\nPhone: 9876543210';
+  expect(split(text).address).toEqual(RAVI);
+});
+
+it('does not take a town with its PIN for a mistyped label', () => {
+  const text = 'Name - Ravi Kumar\n2 MG Road\nPala - 686575\nMob - 9876543210';
+  expect(split(text).address.city).toBe('Pala');
+});
+
+it.each(['Waist: 32', 'Mobile model - Redmi 9'])(
+  'leaves out a form’s question about the order: %s',
+  below => {
+    expect(addressWith({name: 'Name: Ravi Kumar', below})).toEqual(RAVI);
+  },
+);
+
+it('reads numbered answers below numbered questions', () => {
+  const questions = '1. Name\n2. Address\n3. Mobile';
+  const answers =
+    '1. Ravi Kumar\n2. Flat 2, MG Road, Pune 411001\n3. 9876543210';
+  expect(split(`${questions}\n\n${answers}`).address).toEqual(RAVI);
+});
+
+it('takes a shop for the receiver when nobody else is named', () => {
+  expect(addressWith({name: 'Shop name: Gulab Vastram'})).toEqual({
+    ...RAVI,
+    name: 'Gulab Vastram',
+  });
+});
+
+it('flags the name when a person follows the firm', () => {
+  const {doubts} = addressWith({name: 'Company: Gulab Vastram, Ravi Kumar'});
+  expect(doubts).toMatchObject([{field: 'name', reason: 'unsure'}]);
+});
+
+it('does not take a name plate for a label', () => {
+  const address = addressWith({street: 'Name plate Verma, 2 MG Road'});
+  expect(address.name).toBe('Ravi Kumar');
+  expect(linesOf(address)).toBe('Name plate Verma, 2 MG Road');
+});

@@ -84,3 +84,18 @@ it('takes no name from after a house number', () => {
   const address = addressWith({name: '', street: '148, Sai Leela'});
   expect(address).toMatchObject({name: '', line1: '148, Sai Leela'});
 });
+
+it.each([
+  ['Ravi Kumar Yadav h no 12 MG Road', 'Ravi Kumar Yadav'],
+  ['please send the dhoti to Ravi Kumar, 12 MG Road', 'Ravi Kumar'],
+  [
+    'send the two big jars of lime and chilli achar to Ravi Kumar, 12 MG Road',
+    'Ravi Kumar',
+  ],
+  ['Ravi Kumar\nSri Lakshmi, 12 MG Road', 'Ravi Kumar'],
+])('is sure of the name in %j', (start, name) => {
+  expect(addressWith({name: start, street: ''})).toMatchObject({
+    name,
+    doubts: [],
+  });
+});

@@ -53,3 +53,13 @@ it.each([
   expect(doubtOn('pin', address)?.reason).toBe('missing');
   expect(linesOf(address)).toBe(street);
 });
+
+it.each([
+  ['Pin 6430', '6430'],
+  ['64300S', '64300S'],
+])('keeps the faulty PIN in "%s" out of the town', (written, candidate) => {
+  expect(addressWith({place: `Ooty ${written}`})).toMatchObject({
+    city: 'Ooty',
+    doubts: [{field: 'pin', reason: 'malformed', candidates: [candidate]}],
+  });
+});

@@ -26,6 +26,7 @@ it.each([
   '2 Delhi Road',
   'Bank of Baroda',
   'Hotel Rajasthan',
+  '4 Baroda House',
   'P.O+P.S- Salem',
   'A-12 MP Nagar',
   'Hall 4, IIT Madras',

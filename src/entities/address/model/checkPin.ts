@@ -1,6 +1,6 @@
 import type {AddressText, DoubtReason} from './address';
 import {certain, doubtful, type CheckedField} from './checkedField';
-import {CITIES} from './cities';
+import {findCity} from './cities';
 import {cleanField} from './cleanText';
 import {statesOf, type PinDirectory, type PinRef} from './pinDirectory';
 import {findState} from './states';
@@ -13,7 +13,7 @@ const NOT_DIGITS = /\D/g;
 
 function conflictOf(record: PinRef, place: WrittenPlace): DoubtReason | null {
   const writtenState = findState(place.state);
-  const state = writtenState ?? CITIES.find(place.city)?.state;
+  const state = writtenState ?? findCity(place.city)?.state;
   if (state === undefined || statesOf(record).includes(state)) {
     return null;
   }

@@ -1,5 +1,11 @@
-import {createLexicon, termsOf} from './lexicon';
-import {CITIES_BY_STATE, OTHER_TOWNS} from './words/cityNames';
+import {createLexicon, termOf, termsOf, wordSet} from './lexicon';
+import {
+  CITIES_BY_STATE,
+  LONG_TOWN_NAMES,
+  OTHER_TOWNS,
+  SATELLITE_TOWNS,
+} from './words/cityNames';
+import {TOWN_PARTS, TOWN_PREFIXES, TOWN_SIDES} from './words/placeWords';
 
 export interface City {
   /** Known only for a large city whose name no other state shares. */
@@ -15,5 +21,16 @@ export const CITIES = createLexicon([
   ...Object.entries(CITIES_BY_STATE).flatMap(([state, list]) =>
     entriesOf(list, state),
   ),
-  ...entriesOf(OTHER_TOWNS),
+  ...entriesOf(OTHER_TOWNS + SATELLITE_TOWNS + LONG_TOWN_NAMES),
 ]);
+
+export const TOWN_STARTS = wordSet(TOWN_PREFIXES);
+export const TOWN_ENDS = wordSet(`${TOWN_SIDES} ${TOWN_PARTS}`);
+
+/** The listed city that a town is, or is a part of, as "Thane West" and "South Mumbai" are. */
+export function findCity(town: string): City | undefined {
+  const core = termOf(town)
+    .split(' ')
+    .filter((key, position) => !(position ? TOWN_ENDS : TOWN_STARTS).has(key));
+  return CITIES.find(town) ?? CITIES.find(core.join(' '));
+}

@@ -1,7 +1,6 @@
 /** Apostrophes, joiners and the nukta, which people write or leave out at will. */
 const OPTIONAL_MARKS = /'|\u200c|\u200d|\u093c/g;
 const PLAIN_WORD = /^[a-z\d]*$/;
-const UNSTEADY_LETTERS = /[aeiouyh ]|(.)(?=\1)/g;
 
 /** The form in which words are compared. */
 export function keyOf(word: string): string {
@@ -9,11 +8,6 @@ export function keyOf(word: string): string {
   return PLAIN_WORD.test(lowerCase)
     ? lowerCase
     : lowerCase.normalize('NFD').replace(OPTIONAL_MARKS, '').replaceAll('ँ', 'ं');
-}
-
-/** The consonants of a name, which "Hydrabad" and "Hyderabad" share. */
-export function soundOf(name: string): string {
-  return keyOf(name).replace(UNSTEADY_LETTERS, '');
 }
 
 /** The keys of a list of single words, written with spaces between them. */
@@ -46,6 +40,11 @@ export interface Lexicon<Meaning> {
 
 const BETWEEN_WORDS = /[\s.,&()/-]+/g;
 
+/** The form in which a text of several words is compared. */
+export function termOf(text: string): string {
+  return keyOf(text).replace(BETWEEN_WORDS, ' ').trim();
+}
+
 /** Terms of one or more words, each with a meaning. */
 export function createLexicon<Meaning>(
   entries: [meaning: Meaning, terms: string[]][],
@@ -65,7 +64,7 @@ export function createLexicon<Meaning>(
   }
 
   return {
-    find: text => meanings.get(keyOf(text).replace(BETWEEN_WORDS, ' ').trim()),
+    find: text => meanings.get(termOf(text)),
     matchAt(words, start) {
       const most = mostWordsFrom.get(words[start]?.key ?? '') ?? 0;
       for (

@@ -1,4 +1,5 @@
-import {createLexicon, soundOf, termsOf} from './lexicon';
+import {createLexicon, termsOf} from './lexicon';
+import {soundOf} from './soundOf';
 import {STATE_NAMES} from './words/stateNames';
 
 const STATE_CODE_LENGTH = 2;

@@ -10,16 +10,30 @@ import {
 import {looksLikeAddress} from './phrases';
 import {isNumber} from './wordKinds';
 
-/** A term of a lexicon where it stands in a phrase. */
-export interface Mention<Meaning> {
-  meaning: Meaning;
+/** Some words, with the nearest ones before and after them in the same phrase. */
+export interface Surroundings {
   words: Run;
-  /** The nearest words before and after it in the same phrase. */
   leading: Word[];
   following: Word[];
 }
 
+/** A term of a lexicon where it stands in a phrase. */
+export interface Mention<Meaning> extends Surroundings {
+  meaning: Meaning;
+}
+
 const NEAREST_WORDS = 3;
+
+export function surroundingsOf(
+  phrase: Run,
+  start: number,
+  end: number,
+): Surroundings[] {
+  const words = phrase.slice(start, end);
+  const leading = phrase.slice(Math.max(0, start - NEAREST_WORDS), start);
+  const following = phrase.slice(end, end + NEAREST_WORDS);
+  return isRun(words) ? [{words, leading, following}] : [];
+}
 
 export function mentionsOf<Meaning>(
   lexicon: Lexicon<Meaning>,
@@ -29,16 +43,11 @@ export function mentionsOf<Meaning>(
   for (const phrase of phrases) {
     for (let start = 0; start < phrase.length; start++) {
       const match = lexicon.matchAt(phrase, start);
-      const words = match ? phrase.slice(start, start + match.length) : [];
-      if (match && isRun(words)) {
-        const end = start + words.length;
-        mentions.push({
-          meaning: match.meaning,
-          words,
-          leading: phrase.slice(Math.max(0, start - NEAREST_WORDS), start),
-          following: phrase.slice(end, end + NEAREST_WORDS),
-        });
-        start = end - 1;
+      if (match) {
+        const {meaning, length} = match;
+        const found = surroundingsOf(phrase, start, start + length);
+        mentions.push(...found.map(each => ({...each, meaning})));
+        start += length - 1;
       }
     }
   }
@@ -52,6 +61,19 @@ export function touchesPlace(message: Message, words: Run): boolean {
       word?.role === 'pin' ||
       word?.role === 'place' ||
       (word?.role === 'label' && word.label === 'pin'),
+  );
+}
+
+export function isBeforeStateOrPin(message: Message, phrase: Run): boolean {
+  const after = wordAfter(message, phrase);
+  // The number of a form's next item may stand between.
+  const isItemNumber = after?.role === 'dropped' && isNumber(after);
+  const next = isItemNumber ? wordAfter(message, [after]) : after;
+  return (
+    next?.role === 'pin' ||
+    next?.role === 'place' ||
+    next?.label === 'pin' ||
+    next?.label === 'state'
   );
 }
 

@@ -46,9 +46,13 @@ export interface Message extends CleanText {
 
 /** A scan's O, l or S in place of a digit stays in the number, which is then seen to be faulty. */
 const MISREAD_ENDS = String.raw`(?=\w{0,2}\d)[\dOIl][\dOoIlSBZ]{3,12}[\dOoIl]\b`;
+const MISREAD_PIN = String.raw`(?:[SBZ]\d{5}|\d{5}[SBZ])\b`;
 const DIGITS = String.raw`\d(?:[OoIlSBZ]{0,3}\d)*`;
 const LETTERS = String.raw`\p{L}(?:[\p{L}\p{M}]|\u200c|\u200d|'(?=\p{L}))*`;
-const WORD = new RegExp(`${MISREAD_ENDS}|${DIGITS}|${LETTERS}`, 'gu');
+const WORD = new RegExp(
+  `${MISREAD_ENDS}|${MISREAD_PIN}|${DIGITS}|${LETTERS}`,
+  'gu',
+);
 
 export function readMessage(original: string): Message {
   const {text, origins} = cleanText(original);
@@ -155,6 +159,10 @@ export function runsOf(
     previous = word;
   }
   return runs;
+}
+
+export function linesOf(words: Word[]): Run[] {
+  return runsOf(words, (_, word) => startsLine(word));
 }
 
 /** One or more neighbouring words. */

@@ -22,6 +22,7 @@ export const SEPARATOR =
   /[\n\t,;|।॥!?>]|\.\.|--|\/\/|__|^[*~_]$|^ {3,}$| [*~_] /;
 /** Marks that end a phrase unless they follow a word like "Sector" or "Dr". */
 const PAUSE = /[:=()[\]{}"]|[-/] | [-/']/;
+export const LOWER_CASE = /^[a-z]/;
 const BRACKET = /[()[\]{}]/;
 const FORMATTING = /[*_~`]/g;
 /** Initials, and words with no vowel such as "Pvt". A full stop after one ends nothing. */

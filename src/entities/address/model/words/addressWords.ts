@@ -3,16 +3,21 @@ export const NUMBERED_WORDS = `
   flat flt plot house hno hn dno fno door room shop office unit qr qtr qtrs quarter no nos number num
   survey sy khasra gat gut cts holding premises site sector sec sect phase block blk pocket pkt wing
   tower ward gali lane street villa bungalow floor flr cabin booth stall scheme pillar
-  mig hig lig ews sco scf tc makan makaan kothi
+  mig hig lig ews sco scf tc makan makaan kothi nambar namber numbar nomber numbr nmbr
   मकान फ्लैट प्लॉट प्लाट दुकान कमरा क्वार्टर नं नंबर नम्बर न संख्या क्रमांक सेक्टर फेज ब्लॉक वार्ड गली
   खसरा कोठी हाउस
   ਮਕਾਨ ਗਲੀ எண்
 `;
 
+/** Terms that open an address, so that no house or village is named before them. */
+export const OPENING_TERMS = `
+  h no, hno, house no, d no, dno, door, plot no, qr, qtr, makan, vill, vpo, मकान
+`;
+
 /** Words that a landmark follows. */
 export const LANDMARK_WORDS = `
   near nr nearby opp opposite behind beside besides above adjacent adj next infront front backside
-  inside off facing towards landmark
+  inside off facing towards landmark beneath underneath oppo opposit oposite behin bhind neer
   निकट नजदीक नियर समीप
 `;
 
@@ -20,7 +25,7 @@ export const LANDMARK_WORDS = `
 export const POSTAL_WORDS = `
   village vill vil vlg vpo gram gaon gaanv pind dakkhana dakghar mauza mouza mukam post po ps thana
   via tehsil tahsil teh taluk taluka taluq tal tq tk district dist distt disst dt jila jilla zila
-  zilla mohalla moh
+  zilla mohalla moh mu ta
   ग्राम गांव गाव मुकाम मु पोस्ट पो डाकघर डाकखाना थाना वाया तहसील तह तालुका ता प्रखंड जिला जिल्हा जि
   जनपद मोहल्ला
   கிராமம் அஞ்சல் மாவட்டம் గ్రామం మండలం జిల్లా ಗ್ರಾಮ ತಾಲ್ಲೂಕು ಜಿಲ್ಲೆ ജില്ല গ্রাম পোস্ট থানা জেলা ગામ

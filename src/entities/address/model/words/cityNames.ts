@@ -39,7 +39,7 @@ export const CITIES_BY_STATE: Record<string, string> = {
 /** Towns that are known by name even when a message has no PIN. */
 export const OTHER_TOWNS = `
   Agartala, Ahmednagar/Ahilyanagar, Aizawl, Akola, Alappuzha/Alleppey, Alwar/अलवर, Ambala/अंबाला, Amravati
-  Anantapur, Aurangabad/Chhatrapati Sambhajinagar/Sambhajinagar/औरंगाबाद, Ayodhya/Faizabad/अयोध्या
+  Anantapur, Aurangabad/Chhatrapati Sambhajinagar/Chhatrapati Sambhaji Nagar/Sambhajinagar/औरंगाबाद, Ayodhya/Faizabad/अयोध्या
   Azamgarh/आजमगढ़, Balasore, Ballari/Bellary, Bardhaman/Burdwan, Bathinda/Bhatinda, Berhampur
   Bhagalpur/भागलपुर, Bharatpur/भरतपुर, Bharuch, Bhilwara/भीलवाड़ा, Bhiwandi, Bhuj, Bilaspur/बिलासपुर
   Bokaro/Bokaro Steel City, Chandigarh/चंडीगढ़, Darbhanga/दरभंगा, Darjeeling, Davanagere/Davangere, Dhule
@@ -49,9 +49,19 @@ export const OTHER_TOWNS = `
   Kannur/Cannanore, Karimnagar, Karnal/करनाल, Kharagpur, Kohima, Kollam/Quilon, Kota/कोटा, Kottayam, Kurnool
   Latur, Leh, Malappuram, Margao/Madgaon, Mathura/मथुरा, Mohali/SAS Nagar/मोहाली, Moradabad/मुरादाबाद
   Muzaffarnagar, Nagercoil, Nanded, Navsari, North Goa, South Goa, Palakkad/Palghat, Panaji/Panjim
-  Panipat/पानीपत, Panvel, Pimpri Chinchwad, Port Blair, Puducherry/Pondicherry/Pondy, Raipur/रायपुर
+  Panipat/पानीपत, Panvel, Pimpri Chinchwad, Port Blair/Sri Vijaya Puram, Puducherry/Pondicherry/Pondy, Raipur/रायपुर
   Rajahmundry/Rajamahendravaram, Ratlam/रतलाम, Ratnagiri, Rewa/रीवा, Rishikesh, Rohtak/रोहतक, Roorkee
   Saharanpur/सहारनपुर, Sambalpur, Sangli, Satara, Satna/सतना, Shillong, Shivamogga/Shimoga, Sikar/सीकर
   Silchar, Silvassa, Sonipat/Sonepat/सोनीपत, Srinagar/श्रीनगर, Thanjavur/Tanjore, Thoothukudi/Tuticorin
   Tumakuru/Tumkur, Udaipur/उदयपुर, Udupi, Ulhasnagar, Vapi, Vasai, Vellore, Vijayapura/Bijapur, Virar
+`;
+
+/** Towns whose PINs lie among a large city's, and that would pass for its neighbourhoods. */
+export const SATELLITE_TOWNS = `
+  Avadi, Barasat, Barrackpore, Baruipur, Chinchwad, Hanamkonda/Hanumakonda, Madhyamgram, Pimpri, Tambaram
+`;
+
+/** Towns whose names would pass for a street, or for a neighbourhood and its town. */
+export const LONG_TOWN_NAMES = `
+  Bodh Gaya, Jajpur Road, Kolar Gold Fields, Lakhimpur Kheri, Mira Bhayandar, Mira Road, Vasai Virar
 `;

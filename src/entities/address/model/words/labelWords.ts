@@ -9,7 +9,7 @@ export const LABELS = [
   [
     'address',
     `address, addres, adress, adres, addess, addr, addrs, addrss, adrs, adrress, addresss, edress, add, pata, ptaa, contact address
-    house address, shop address, ghar ka pata, पता, पत्ता, एड्रेस, घर का पता
+    house address, shop address, ghar ka pata, thikana, sarnamu, vilasam, mugavari, chirunama, पता, पत्ता, एड्रेस, घर का पता
     முகவரி, చిరునామా, ವಿಳಾಸ, വിലാസം, સરનામું, ਪਤਾ, ঠিকানা`,
   ],
   [
@@ -32,17 +32,18 @@ export const LABELS = [
     'city, town, village city, village town, place, shahar, shehar, sheher, sahar, sehar, seher, शहर, सिटी',
   ],
   ['state', 'state, rajya, province, राज्य, स्टेट'],
-  ['landmark', 'landmark, land mark, लैंडमार्क, पहचान'],
+  ['landmark', 'landmark, land mark, lm, lmark, लैंडमार्क, पहचान'],
   // A part of the address that reads well without its label.
   [
     'part',
-    `street, road, area, locality, colony, building, apartment, society, location, company, firm
-    business, shop name, store name, house name, इलाका, क्षेत्र`,
+    `street, road, area, locality, colony, building, apartment, society, location, house name, इलाका, क्षेत्र`,
   ],
+  // The receiver, unless a person is named too.
+  ['firm', 'company, firm, business, shop name, store name'],
   // A part of the address whose label is printed with it.
   [
     'printed',
-    `house, flat, door, plot, village, post, post office, police station, tehsil, taluk, district, dist
+    `name plate, name board, house, flat, door, plot, village, post, post office, police station, tehsil, taluk, mandal, district, dist
     father, fathers, husband, husbands, mother, mothers, guardian, pita, pati
     मकान, ग्राम, गांव, पोस्ट, तहसील, जिला, पिता, पति`,
   ],
@@ -77,6 +78,6 @@ export const LABEL_QUALIFIERS = `
   residential home office new alternate alternative alt another other second secondary primary
   nearest nearby active valid no nos number numbers num nmbr code kod id line details with and or of
   is if any optional mera meri apna aapka pura poora ka hai nambar namber numbar nomber kode cod
-  client party amar maru hamara
+  ut client party amar maru hamara
   पूरा मेरा आपका अपना ग्राहक का है नं न क्र नंबर नम्बर कोड सहित वैकल्पिक दूसरा नजदीकी डिलीवरी
 `;

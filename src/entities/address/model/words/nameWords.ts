@@ -3,7 +3,8 @@
 export const TITLES = `
   mr mrs ms miss mx master dr prof adv advocate er ca capt col maj lt major rev fr sr shri shree sri
   sh smt shrimati srimati sushri km kum thiru tmt selvi md mohd pt late brig gen cdr wg sqn ldr sgt
-  hav nk sep subedar pandit sardar retd
+  hav nk sep subedar pandit sardar retd sub nb cmde flt insp engg
+  sau haji
   श्री श्रीमती श्रीमान सुश्री कु सौ डॉ डा पं
 `;
 
@@ -25,7 +26,9 @@ export const SHOP_WORDS = `
   point gallery designs cafe kitchen bakes caterers crafts arts decor couture prints organics
   naturals academy classes nursery travels labs distributors suppliers printers publishers chemist
   chemists optics dairy mills jewels jewellery cosmetics apparels clothing bookstore bookshop
-  florist telecom mobiles computers systems trust foundation
+  florist telecom mobiles computers systems trust foundation accessories hosiery furnishings readymades
+  novelties provisions appliances spares tyres plastics ceramics paints timbers steels engineering
+  infotech communications opticians photography matchings dresses wear vastralaya
   स्टोर स्टोर्स ट्रेडर्स भंडार एजेंसी एंटरप्राइजेज ज्वेलर्स वस्त्रालय मेडिकल संस ब्रदर्स
 `;
 

@@ -28,7 +28,7 @@ export const TALK_WORDS = `
   yaha yahan isko iska ispe isi uska unka kya kab kaise kitna kitne kahan kyu nahi nahin nhi haan
   theek thik accha acha achha jaldi aaj bhaiya bhaiyya bhaisahab shukriya dhanyawad dhanyavad
   dhanyavaad kripya kripaya paise paisa rupaye pehle baad warna lekin sirf zaroor jarur galat
-  contact thankq thanq tnx thks pleasee okey sends sendme dispatching delivering requesting request
+  contact sry tqs tqsm thnq thnku thankq thanq tnx thks pleasee okey sends sendme dispatching delivering requesting request
   requested advise suggest prefer preferred preferably expecting expected expect getting going
   giving taking looking asking wondering trying hoping leaving travelling wanna gonna havent hasnt
   wasnt couldnt wouldnt shouldnt shes hes theyre weve youll lets something anything nothing

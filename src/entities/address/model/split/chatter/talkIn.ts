@@ -21,6 +21,8 @@ import {
 } from '../wordKinds';
 
 const GREETINGS = createLexicon([[true, termsOf(SET_PHRASES)]]);
+/** As far as the bridge is in "below the old bridge". */
+const LANDMARK_REACH = 4;
 const BLOCK_LETTERS = /^[A-Z]{2}$/;
 
 /** "Jai Shri Krishna" is a greeting, but "Jai Shri Krishna Society" is a place. */
@@ -38,6 +40,25 @@ function markSetPhrases(message: Message, phrase: Run): void {
         .forEach(word => (word.kind = 'talk'));
     }
   });
+}
+
+/** "Below" is a direction in "below the post office", and "no" numbers nothing in "no glass bottles". */
+function markSecondSenses(phrase: Run): void {
+  phrase.forEach((word, position) => {
+    if (word.key === 'below') {
+      const landmark = phrase.slice(position + 1, position + LANDMARK_REACH);
+      const isNamed = !landmark.every(isSmallTalk) && !landmark.some(isTalk);
+      word.kind = isNamed ? 'landmark' : 'talk';
+    }
+  });
+  const [first, ...rest] = phrase;
+  if (
+    first.key === 'no' &&
+    rest.some(word => word.kind === 'everyday' || word.kind === 'goods') &&
+    !rest.some(word => isNumber(word) || isAddressWord(word))
+  ) {
+    first.kind = 'talk';
+  }
 }
 
 /** One word of talk may belong to a place: "Namaste Chowk", "near Hello Point", "HE Block". */
@@ -91,6 +112,7 @@ function withoutStartOfPlace(message: Message, talk: Word[]): Word[] {
 /** The words of a phrase that are conversation: ordinary words around a word of plain talk. */
 export function talkIn(message: Message, phrase: Run): Word[] {
   markSetPhrases(message, phrase);
+  markSecondSenses(phrase);
   return runsOf(phrase.filter(isSmallTalk))
     .filter(run => run.some(isTalk) && !isPartOfPlace(message, run))
     .map(run => withoutAttachedFillers(phrase, run))

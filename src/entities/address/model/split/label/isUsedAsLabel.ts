@@ -1,3 +1,4 @@
+import {STATES} from '../../states';
 import {
   endsLine,
   fillsLine,
@@ -6,6 +7,7 @@ import {
   wordBefore,
   wordsWhile,
   type Message,
+  type Word,
 } from '../message';
 import {endsPhrase, startsPhrase} from '../phrases';
 import {isNumber, isOpener, isProper, isTalk} from '../wordKinds';
@@ -22,6 +24,15 @@ function isLongNumberAt({words}: Message, start: number): boolean {
       count < FEWEST_DIGITS && isNumber(word) && !word.before.includes(','),
   );
   return groups.map(group => group.text).join('').length >= FEWEST_DIGITS;
+}
+
+/** "City is Hardoi" and "State Goa" need no colon. */
+function leadsToPlace({words}: Message, last: Word): boolean {
+  const next = last.index + 1;
+  return (
+    (last.key === 'is' && isProper(words[next])) ||
+    STATES.matchAt(words, next) !== undefined
+  );
 }
 
 /** Most label words also occur in addresses, so each kind needs its own proof. */
@@ -59,6 +70,7 @@ export function isUsedAsLabel(
         hasColon ||
         fillsLine(words) ||
         isLongNumberAt(message, last.index + 1) ||
+        (kind === 'pin' && isBareNumber && next.text.length > 2) ||
         (isMarked && !isNumber(next))
       );
     case 'to':
@@ -76,9 +88,15 @@ export function isUsedAsLabel(
     case 'landmark':
       return isMarked || fillsLine(words) || isOpener(next);
     case 'part':
+    case 'firm':
       return isMarked && opensPhrase && !isPlaceName;
     case 'city':
     case 'state':
-      return (isMarked || fillsLine(words)) && !isPlaceName;
+      return (
+        (isMarked ||
+          fillsLine(words) ||
+          (opensPhrase && leadsToPlace(message, last))) &&
+        !isPlaceName
+      );
   }
 }

@@ -22,7 +22,7 @@ export interface FormLabel {
 export const HEADS = createLexicon(
   LABELS.map(([kind, list]) => [kind, termsOf(list)]),
 );
-const QUALIFIERS = wordSet(LABEL_QUALIFIERS);
+export const QUALIFIERS = wordSet(LABEL_QUALIFIERS);
 
 const INSIDE_LABEL = /^[ ./&+*_']*$|^-$/;
 export const COLON = /^[^\n,]*[:=]/;
@@ -63,7 +63,9 @@ function readHeads(message: Message, first: Word): FormLabel | null {
     const continuesLabel =
       !kind || opensPhrase || (kind === head?.meaning && !isAddressWord(first));
     if (head && continuesLabel) {
-      kind ??= head.meaning;
+      // "Phone model" asks for no phone.
+      const isOther = kind === 'phone' && head.meaning === 'other';
+      kind = kind && !isOther ? kind : head.meaning;
       length += head.length;
     } else if (
       QUALIFIERS.has(word.key) &&

@@ -1,10 +1,8 @@
 import {
-  endsLine,
   fillsLine,
   isFree,
   lastOf,
   runsOf,
-  startsLine,
   wordAfter,
   wordBefore,
   type Message,
@@ -23,19 +21,21 @@ import {
   isIntroduced,
   isMarkedAsPerson,
   isSelfIntroduced,
+  isSetApart,
 } from './nameSigns';
 import {
   areParted,
   isHouseNumber,
   isTitle,
   looksLikeAddress,
+  LOWER_CASE,
   namesStreet,
 } from '../phrases';
-import {isNumber, isProper, isSmallTalk, isTalk} from '../wordKinds';
+import {isNumber, isProper, isSmallTalk} from '../wordKinds';
 
-const LOWER_CASE = /^[a-z]/;
 /** "Jai Prakash" is a man, and "Jai Bhole" is a greeting. */
 const MAY_BE_GREETING = /^(?:ja[iy]|om|hare|shubh|जय|ॐ|ओम|शुभ)$/;
+const SRI = /^(?:sh?r(?:i|ee)|श्री)$/;
 
 function clearIf(isClear: boolean, shape: NameShape): NameShape {
   return {...shape, isClear: shape.isClear && isClear};
@@ -89,7 +89,7 @@ export function labelledNames(message: Message, phrases: Run[]): NameShape[] {
 /** Names in the middle of talk. Only "send to Ravi Kumar" and its like are clear. */
 export function namesInTalk(message: Message): NameShape[] {
   const asides = message.words.filter(
-    word => word.role === 'aside' && word.key !== 'from',
+    word => word.role === 'aside' && !['from', 'to'].includes(word.key),
   );
   return runsOf(asides, areParted).flatMap(aside => {
     const shape = nameShapeOf(aside);
@@ -104,24 +104,16 @@ export function namesInTalk(message: Message): NameShape[] {
   });
 }
 
-/** One word may as well be a house or a village, unless it is set apart like a name. */
-function isSetApart(message: Message, words: Run): boolean {
-  const {label, index} = words[0];
-  const opensOneLiner = index === 0 && !message.words.slice(1).some(startsLine);
-  const closesLine =
-    endsLine(lastOf(words)) && (label !== 'address' || fillsLine(words));
-  // "Sunita, please send it to…" speaks to the seller.
-  const next = wordAfter(message, words);
-  const isSpokenTo = next?.role === 'dropped' && isTalk(next);
-  return (
-    ((opensOneLiner || closesLine) && !isSpokenTo) ||
-    isMarkedAsPerson(message, words)
-  );
-}
-
 /** Under a person's full name, another name is most likely a house's or a firm's. */
 function mayRival(message: Message, first: Run, other: Run): boolean {
-  if (isTitle(other[0]) || isMarkedAsPerson(message, other)) {
+  // "Sri Lakshmi" is as often a house.
+  const isTitled =
+    isTitle(other[0]) && (other.length > 2 || !SRI.test(other[0].key));
+  if (
+    isTitled ||
+    first[0].label === 'firm' ||
+    isMarkedAsPerson(message, other)
+  ) {
     return !isShop(other);
   }
   const isPerson =

@@ -1,6 +1,6 @@
-import {wordSet} from '../../lexicon';
+import {createLexicon, termsOf, wordSet} from '../../lexicon';
 import type {PlaceTest} from '../../pinDirectory';
-import {BUILDING_WORDS} from '../../words/addressWords';
+import {BUILDING_WORDS, OPENING_TERMS} from '../../words/addressWords';
 import {
   endsLine,
   isFree,
@@ -20,6 +20,7 @@ import {
 import {isNumber, isOpener, isProper, isTalk} from '../wordKinds';
 
 const BUILDINGS = wordSet(BUILDING_WORDS);
+const OPENINGS = createLexicon([[true, termsOf(OPENING_TERMS)]]);
 const NO_MARK = /^(?: {1,2}|-)$/;
 
 function isOfAddress({words}: Message, word: Word): boolean {
@@ -45,8 +46,10 @@ function mayHoldStrayWord(
   );
   const followsTalk =
     previous?.role === 'dropped' && isTalk(previous) && previous.key !== 'is';
-  const isLong =
-    fullWordCount(name) > USUAL_NAME_WORDS + (isShop(name) ? 1 : 0);
+  const mayBeLonger =
+    isShop(name) ||
+    (!previous && next && OPENINGS.matchAt(message.words, next.index));
+  const isLong = fullWordCount(name) > USUAL_NAME_WORDS + (mayBeLonger ? 1 : 0);
   return (
     (touchesAddress || followsTalk) &&
     (isLong || name.some(word => isPlace(word.text)))

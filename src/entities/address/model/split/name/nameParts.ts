@@ -1,6 +1,7 @@
 import {createLexicon, termsOf, wordSet} from '../../lexicon';
 import {HOUSE_NAME_WORDS} from '../../words/addressWords';
 import {
+  FORMS_OF_ADDRESS,
   PREMISES_WORDS,
   RELATIONS,
   SHOP_WORDS,
@@ -12,6 +13,7 @@ import {isProper} from '../wordKinds';
 
 const RELATION = createLexicon([[true, termsOf(RELATIONS)]]);
 const ENDS_HOUSE_NAME = wordSet(HOUSE_NAME_WORDS);
+const CALLS = wordSet(FORMS_OF_ADDRESS);
 const SHOPS = wordSet(SHOP_WORDS);
 const PREMISES = wordSet(PREMISES_WORDS);
 const TRADES = wordSet(TRADE_WORDS);
@@ -36,6 +38,10 @@ export function isRelationAt(words: Word[], position: number): boolean {
     lacksSlash ||
     (!isInitials && RELATION.matchAt(words, position) !== undefined)
   );
+}
+
+export function isCall(word?: Word): boolean {
+  return CALLS.has(word?.key ?? '');
 }
 
 function isTrade({key, kind}: Word): boolean {

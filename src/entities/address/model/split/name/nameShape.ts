@@ -1,11 +1,12 @@
 import {wordSet} from '../../lexicon';
-import {FORMS_OF_ADDRESS, WORDS_AFTER_PLACE} from '../../words/nameWords';
+import {WORDS_AFTER_PLACE} from '../../words/nameWords';
 import {endsLine, isRun, lastOf, type Run, type Word} from '../message';
 import {hasPlaceEnding, looksLikeAddress, textOf} from '../phrases';
 import {isAddressWord, isNumber, isOpener, isProper} from '../wordKinds';
 import {
   fitsPerson,
   fullWordCount,
+  isCall,
   isFullWord,
   isRelationAt,
   isShop,
@@ -21,10 +22,9 @@ export interface NameShape {
   isClear: boolean;
 }
 
-const CALLS = wordSet(FORMS_OF_ADDRESS);
 const FOLLOWS_PLACE = wordSet(WORDS_AFTER_PLACE);
 /** "Pala P.O" is a post office, though "Thomas P.O" is a man. */
-const POST_OFFICE = /\bp\W{0,2}o\b/i;
+const POST_OFFICE = /\b(?:p\W{0,2}o|a\/p)\b/i;
 const BLOCK_LETTER = /^[a-h]$/;
 const ORDINAL = /^(?:st|nd|rd|th)$/;
 
@@ -110,7 +110,7 @@ function guessName(words: Run): Word[] {
 
 /** Reads the name that a phrase starts with, if it may start with one. */
 export function nameShapeOf(written: Word[]): NameShape | null {
-  const phrase = written.slice(CALLS.has(written[0]?.key ?? '') ? 1 : 0);
+  const phrase = written.slice(isCall(written[0]) ? 1 : 0);
   const end = phrase.findIndex(startsAddress);
   const head = end < 0 ? phrase : phrase.slice(0, end);
   const last = head.at(-1);

@@ -6,6 +6,7 @@ import {
 } from '../../words/nameWords';
 import {
   endsLine,
+  fillsLine,
   isFree,
   lastOf,
   startsLine,
@@ -16,6 +17,7 @@ import {
 } from '../message';
 import {isRelationAt} from './nameParts';
 import {textOf} from '../phrases';
+import {isTalk} from '../wordKinds';
 
 const BEFORE_NAME = wordSet(WORDS_BEFORE_NAME);
 const AFTER_NAME = wordSet(WORDS_AFTER_NAME);
@@ -24,6 +26,8 @@ const QUOTE = /["']/;
 const SELF_INTRODUCTION = /\b(?:this is|i am|i'?m|my ?self)$/i;
 /** As far back as "send" is in "send the two blue ones to". */
 const VERB_REACH = 6;
+/** Where the address follows the name, a whole order may stand between. */
+const SENTENCE_WORDS = 16;
 
 export function isBeforePhone(message: Message, words: Run): boolean {
   const next = wordAfter(message, words);
@@ -33,9 +37,15 @@ export function isBeforePhone(message: Message, words: Run): boolean {
   );
 }
 
-function isSentTo({words}: Message, [{index}]: Run): boolean {
-  const before = words.slice(Math.max(0, index - VERB_REACH), index);
-  const last = before.at(-1);
+function isSentTo(message: Message, name: Run): boolean {
+  const {index} = name[0];
+  const last = wordBefore(message, name);
+  const leadsIntoAddress =
+    last?.key === 'to' &&
+    !endsLine(lastOf(name)) &&
+    isFree(wordAfter(message, name));
+  const reach = leadsIntoAddress ? SENTENCE_WORDS : VERB_REACH;
+  const before = message.words.slice(Math.max(0, index - reach), index);
   return (
     (last?.key === 'to' || last?.key === 'for') &&
     (last.role === 'label' || before.some(word => SENDING.has(word.key)))
@@ -59,12 +69,30 @@ export function isSelfIntroduced(message: Message, words: Run): boolean {
   );
 }
 
+/** "Sunita, please send it to…" speaks to the seller. */
+export function isSpokenTo(message: Message, words: Run): boolean {
+  const next = wordAfter(message, words);
+  return words.length === 1 && next?.role === 'dropped' && isTalk(next);
+}
+
 /** Whether what stands around a name shows it to be a person's and not a house's. */
 export function isMarkedAsPerson(message: Message, words: Run): boolean {
   return (
     isIntroduced(message, words) ||
     isBeforePhone(message, words) ||
     isRelationAt(message.words, lastOf(words).index + 1)
+  );
+}
+
+/** One word may as well be a house or a village, unless it is set apart like a name. */
+export function isSetApart(message: Message, words: Run): boolean {
+  const {label, index} = words[0];
+  const opensOneLiner = index === 0 && !message.words.slice(1).some(startsLine);
+  const closesLine =
+    endsLine(lastOf(words)) && (label !== 'address' || fillsLine(words));
+  return (
+    ((opensOneLiner || closesLine) && !isSpokenTo(message, words)) ||
+    isMarkedAsPerson(message, words)
   );
 }
 

@@ -13,16 +13,15 @@ import {isNumber} from '../wordKinds';
 
 const DATE = String.raw`\d{1,4}[/.-]\d{1,2}(?:[/.-]\d{2,4})?`;
 const TIME = String.raw`\d{1,2}[:.]\d\d(?::\d\d)?(?: ?[ap]\.?m\b\.?)?`;
-const SENDER = String.raw`(?:[^:\n]{1,60}:)?`;
+const SENDER = String.raw`(?:([^:\n]{1,60}):)?`;
+/** "[14/08, 6:42 pm] Sender:" or "21/09/2026, 20:05 - Sender:". */
+const HEADER = new RegExp(
+  String.raw`(?:\[[^[\]\n]{0,20}${TIME}[^[\]\n]{0,20}\]|${DATE},? ${TIME} - )${SENDER}`,
+  'i',
+);
 
 const CHAT_MARKS = [
-  // [14/08, 6:42 pm] Sender:
-  new RegExp(
-    String.raw`\[[^[\]\n]{0,20}${TIME}[^[\]\n]{0,20}\]${SENDER}`,
-    'gi',
-  ),
-  // 21/09/2026, 20:05 - Sender:
-  new RegExp(`${DATE},? ${TIME} - ${SENDER}`, 'gi'),
+  new RegExp(HEADER, 'gi'),
   // <Media omitted>
   /<[a-z ]{1,30}(?:omitted|edited)>|<attached:[^>\n]{1,80}>/gi,
   // The status bar, the clock and the date in a screenshot.
@@ -35,13 +34,23 @@ const CHAT_MARKS = [
   /^\(?[a-h]\) /gm,
   // The tag that a shopping app puts beside a saved address's name.
   /(?<=[a-z] )(?:HOME|WORK)\b|(?<=[([\t]| {2})(?:Home|Work|Office|HOME|WORK|OFFICE)(?=[),\]]| *$| +\d{10})/gm,
+  /^(?:home|work|office)$/gim,
 ];
 
 const AFTER_ITEM_NUMBER = /^ ?[.):\]-]/;
 const AFTER_INLINE_ITEM_NUMBER = /^(?:\)|\.)/;
 export const AFTER_LIST_NUMBER = /^(?:\)|\.\s)/;
 
+/** Who sent a line, if it has a chat header. */
+export function chatSenderIn(line: string): string | undefined {
+  const header = HEADER.exec(line);
+  return header ? (header[1] ?? '').trim() : undefined;
+}
+
 function mayNumberItem(word: Word): boolean {
+  if (!isNumber(word) || !isFree(word)) {
+    return false;
+  }
   return startsLine(word)
     ? AFTER_ITEM_NUMBER.test(word.after)
     : word.before.includes(' ') && AFTER_INLINE_ITEM_NUMBER.test(word.after);
@@ -49,14 +58,23 @@ function mayNumberItem(word: Word): boolean {
 
 /** Numbers count a list only if they run 1, 2, 3. One alone may be a house. */
 function listNumbers({words}: Message): Word[] {
-  const numbers: Word[] = [];
-  for (const word of words) {
-    const isNext = word.text === String(numbers.length + 1);
-    if (isNext && isFree(word) && mayNumberItem(word)) {
-      numbers.push(word);
+  let list: Word[] = [];
+  const lists = [list];
+  for (const word of words.filter(mayNumberItem)) {
+    // A form's questions may be followed by a list of answers.
+    if (
+      word.text === '1' &&
+      startsLine(word) &&
+      word.after === list[0]?.after
+    ) {
+      list = [];
+      lists.push(list);
+    }
+    if (word.text === String(list.length + 1)) {
+      list.push(word);
     }
   }
-  return numbers.length > 1 ? numbers : [];
+  return lists.filter(each => each.length > 1).flat();
 }
 
 /** "3. Ravi Kumar" is one entry cut from a longer list. */

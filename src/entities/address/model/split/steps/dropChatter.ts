@@ -1,6 +1,5 @@
 import {CITIES} from '../../cities';
 import {STATES} from '../../states';
-import type {LabelKind} from '../../words/labelWords';
 import {
   bodyOf,
   isAfterEnd,
@@ -8,6 +7,8 @@ import {
   leadsInto,
   type Body,
 } from '../chatter/body';
+import {extraQuestions, isAnswer, isIdle, leadIn} from '../chatter/idleWords';
+import {talkIn} from '../chatter/talkIn';
 import {
   endsLine,
   isFree,
@@ -26,24 +27,9 @@ import {
   namesStreet,
   textOf,
 } from '../phrases';
-import {talkIn} from '../chatter/talkIn';
-import {
-  isAddressWord,
-  isNumber,
-  isOpener,
-  isProper,
-  isSmallTalk,
-} from '../wordKinds';
+import {isAddressWord, isNumber, isOpener, isProper} from '../wordKinds';
 
-const ANSWER_LABELS: LabelKind[] = [
-  'name',
-  'city',
-  'state',
-  'part',
-  'landmark',
-];
 const FROM_OR_TO = /^(?:from|to)$/;
-const NUMBER_WORD = /^(?:no|num|number|नंबर)$/;
 
 /** Drops the stretches of talk in a phrase, and returns the pieces that remain. */
 function dropTalk(message: Message, phrase: Run): Run[] {
@@ -101,12 +87,8 @@ function isHouseOrArea(message: Message, piece: Run, body: Body): boolean {
 
 /** Whether what talk left of a phrase is address: "send to 45, MG Road" leaves "45". */
 function isAddressPiece(message: Message, piece: Run, body: Body): boolean {
-  const {label} = piece[0];
-  if (
-    label &&
-    ANSWER_LABELS.includes(label) &&
-    wordBefore(message, piece)?.role === 'label'
-  ) {
+  const previous = wordBefore(message, piece);
+  if (isAnswer(piece) && previous?.role === 'label') {
     return true;
   }
   if (isPlace(message, piece, body)) {
@@ -123,45 +105,6 @@ function isAddressPiece(message: Message, piece: Run, body: Body): boolean {
   );
 }
 
-/** Below the address, unknown words among ordinary ones are talk that no list holds. */
-function isAfterthought(phrase: Run, body: Body): boolean {
-  const ordinary = phrase.filter(
-    word => isSmallTalk(word) && word.kind !== 'filler',
-  );
-  return (
-    isAfterEnd(body, phrase) &&
-    ordinary.length > 1 &&
-    !looksLikeAddress(phrase) &&
-    !phrase.some(isAddressWord)
-  );
-}
-
-/** Chatter with no word of talk in it: "very nice", "2 cotton kurtis", "Size: M". */
-function isIdle(phrase: Run, body: Body): boolean {
-  const {label} = phrase[0];
-  if (label === 'other') {
-    return !namesStreet(phrase);
-  }
-  const hasGoods = phrase.some(word => word.kind === 'goods');
-  const isEmpty =
-    (hasGoods || phrase.some(word => word.kind === 'everyday')) &&
-    phrase.every(word => isSmallTalk(word) || NUMBER_WORD.test(word.key));
-  if (label === 'phone' || label === 'pin') {
-    return isEmpty;
-  }
-  const isAnswer = label !== null && ANSWER_LABELS.includes(label);
-  // "502 Blue Bells" just above the street is a house.
-  const mayBeHouse =
-    leadsInto(body, phrase) &&
-    (phrase.some(isProper) || lastOf(phrase).kind === 'everyday');
-  const isOrder = hasGoods && phrase.some(isNumber) && !mayBeHouse;
-  return (
-    !isAnswer &&
-    !isInside(body, phrase) &&
-    (isOrder || isEmpty || isAfterthought(phrase, body))
-  );
-}
-
 /** Drops greetings and talk. Words that may be address are kept. */
 export function dropChatter(message: Message): void {
   const remains = freePhrases(message).flatMap(phrase =>
@@ -172,6 +115,8 @@ export function dropChatter(message: Message): void {
     remains.filter(piece => !isAddressPiece(message, piece, body)).flat(),
     'aside',
   );
+  take(leadIn(message, body), 'dropped');
+  take(extraQuestions(message, body), 'aside');
   take(
     freePhrases(message)
       .filter(phrase => isIdle(phrase, body))

@@ -1,6 +1,7 @@
 import {take, type Message, type Run} from '../message';
 import {isRelationAt} from '../name/nameParts';
 import {nameShapeOf} from '../name/nameShape';
+import {isSpokenTo} from '../name/nameSigns';
 import {freePhrases, isHouseNumber, looksLikeAddress} from '../phrases';
 
 /** Above the name stand a form's title, the goods or "HOME", unless the address itself does. */
@@ -17,7 +18,9 @@ export function dropHeading(message: Message): void {
     heading.some(phrase => looksLikeAddress(phrase) || isHouseNumber(phrase));
   const mayBeAddressee = (phrase: Run): boolean =>
     isRelationAt(phrase, 0) ||
-    (name.label !== 'name' && nameShapeOf(phrase)?.isClear === true);
+    (name.label !== 'name' &&
+      nameShapeOf(phrase)?.isClear === true &&
+      !isSpokenTo(message, phrase));
   if (!isAddressAbove) {
     take(heading.filter(phrase => !mayBeAddressee(phrase)).flat(), 'dropped');
   }

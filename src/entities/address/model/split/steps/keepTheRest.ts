@@ -33,7 +33,7 @@ function withoutLooseEnds(message: Message, part: Run): Word[] {
   );
 }
 
-/** "or" between two PINs, and "M" or "no" before a phone, say nothing. */
+/** "or" between two PINs, "M" or "no" before a phone, and a last line of "Tq" say nothing. */
 function saysSomething(message: Message, part: Run): boolean {
   const next = wordAfter(message, part);
   const isBeforePhone = next?.role === 'phone';
@@ -42,7 +42,8 @@ function saysSomething(message: Message, part: Run): boolean {
     word =>
       word.kind === 'joining' ||
       (word.kind === 'filler' && !isInAddress) ||
-      (word.kind === 'numbered' && isBeforePhone),
+      (word.kind === 'numbered' && isBeforePhone) ||
+      (word.kind === 'postal' && !next && startsLine(word)),
   );
 }
 

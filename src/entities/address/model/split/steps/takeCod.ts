@@ -102,6 +102,10 @@ function isRefused({leading, following}: Mention<unknown>): boolean {
   );
 }
 
+export function mentionsCod(line: Run): boolean {
+  return mentionsOf(COD, [line]).length > 0;
+}
+
 /** The cash-on-delivery amount that a message mentions, in whole rupees. A later one corrects an earlier. */
 export function takeCod(message: Message): number | null {
   const mentions = mentionsOf(COD, freePhrases(message)).slice(-MOST_MENTIONS);

@@ -1,5 +1,6 @@
 import {isUsedAsLabel} from '../label/isUsedAsLabel';
 import {readLabel, type FormLabel} from '../label/readLabel';
+import {respellLabels} from '../label/respellLabels';
 import {
   isFree,
   lastOf,
@@ -43,6 +44,7 @@ function answerTo(
 
 /** Takes labels such as "Name:", and notes on each answer which label it has. */
 export function takeLabels(message: Message): void {
+  respellLabels(message);
   const labels = findLabels(message);
   labels.forEach((label, position) => {
     const answer = answerTo(message, label, labels[position + 1]);

@@ -131,23 +131,33 @@ function stateMentions(message: Message, record?: PinRef): Mention<string>[] {
   });
 }
 
+/** Delhi and Puducherry are left for the town's step, unless the PIN is of another district in them. */
+function isTownToo(
+  {words, meaning}: Mention<string>,
+  record?: PinRef,
+): boolean {
+  const city = CITIES.find(textOf(words));
+  const isElsewhere =
+    record !== undefined &&
+    statesOf(record).includes(meaning) &&
+    ![record.place, record.district].some(name => CITIES.find(name) === city);
+  return city !== undefined && words[0].label !== 'state' && !isElsewhere;
+}
+
 /** Takes the state that the customer wrote, and returns its English name. */
 export function takeState(message: Message, record?: PinRef): string {
   takeCountry(message);
   const mentions = stateMentions(message, record);
-  // Delhi and Chandigarh are towns as well, and are left for that step.
-  const plain = mentions.filter(
-    ({words}) => words[0].label === 'state' || !CITIES.find(textOf(words)),
-  );
+  const plain = mentions.filter(mention => !isTownToo(mention, record));
   const state = (plain.at(-1) ?? mentions.at(-1))?.meaning ?? '';
-  for (const {words, leading, following} of plain.filter(
-    ({meaning}) => meaning === state,
-  )) {
+  for (const mention of mentions.filter(({meaning}) => meaning === state)) {
+    const {words, leading, following} = mention;
     const neighbours = [...leading.slice(-1), ...following.slice(0, 1)];
     take(
-      [...words, ...neighbours.filter(word => STATE_LABELS.has(word.key))],
-      'place',
+      neighbours.filter(word => STATE_LABELS.has(word.key)),
+      'label',
     );
+    take(isTownToo(mention, record) ? [] : words, 'place');
   }
   return state;
 }

@@ -1,30 +1,20 @@
-import {CITIES} from '../../cities';
-import {soundOf} from '../../lexicon';
+import {CITIES, findCity} from '../../cities';
+import {keyOf} from '../../lexicon';
 import type {PinRef} from '../../pinDirectory';
-import {
-  claimsNextName,
-  isDistrictLabel,
-  isSameTown,
-  knownTowns,
-  type Town,
-} from '../knownTowns';
 import {addressStart, touchesPlace} from '../mentions';
-import {
-  isRun,
-  lastOf,
-  startsLine,
-  take,
-  wordAfter,
-  wordsWhile,
-  type Message,
-  type Run,
-} from '../message';
-import {freePhrases, SEPARATOR, textOf} from '../phrases';
-import {isNumber, isOpener, isProper} from '../wordKinds';
+import {isRun, take, wordsWhile, type Message, type Run} from '../message';
+import {freePhrases, textOf} from '../phrases';
+import {knownTowns} from '../town/knownTowns';
+import {placedTown, townAfterStreet} from '../town/placedTown';
+import {isDistrictLabel, MOST_TOWN_WORDS, type Town} from '../town/townAt';
+import {isOpener, isProper} from '../wordKinds';
 
-const MOST_TOWN_WORDS = 2;
-const MOST_DISTRICT_WORDS = 3;
-const LATIN = /^[a-z]/;
+function isSameTown({words}: Town, name: string): boolean {
+  const city = CITIES.find(name);
+  return city
+    ? city === CITIES.find(textOf(words))
+    : keyOf(name) === keyOf(textOf(words));
+}
 
 function labelledTown(phrases: Run[]): Town | undefined {
   const words = phrases.find(phrase => phrase[0].label === 'city');
@@ -38,8 +28,12 @@ function bestKnownTown(known: Town[], record?: PinRef): Town | undefined {
   const own = CITIES.find(place)
     ? towns.filter(town => isSameTown(town, place))
     : [];
+  const last = own.at(-1) ?? towns.at(-1);
+  const name = textOf(last?.words ?? []);
   // Of "New Delhi, Delhi", the longer name is the town's.
-  return own.find(town => town.words.length > 1) ?? own.at(-1) ?? towns.at(-1);
+  return (
+    towns.find(town => town.words.length > 1 && isSameTown(town, name)) ?? last
+  );
 }
 
 /** The name in "Dist Kangra" or "Kollam District". */
@@ -52,74 +46,20 @@ function districtIn(phrase: Run): Town[] {
     position === phrase.length - 1
       ? phrase.slice(0, position)
       : wordsWhile(phrase, position + 1, word => !isOpener(word));
-  const isName = words.some(isProper) && words.length <= MOST_DISTRICT_WORDS;
+  const isName = words.some(isProper) && words.length <= MOST_TOWN_WORDS;
   return isRun(words) && isName
     ? [{words, labels: phrase.slice(position, position + 1)}]
     : [];
 }
 
-function soundsLike(key: string, town: string): boolean {
-  const sound = soundOf(town);
-  return sound.length > 2 && soundOf(key) === sound;
-}
-
-function isBeforeStateOrPin(message: Message, phrase: Run): boolean {
-  const after = wordAfter(message, phrase);
-  // The number of a form's next item may stand between.
-  const isItemNumber = after?.role === 'dropped' && isNumber(after);
-  const next = isItemNumber ? wordAfter(message, [after]) : after;
-  return (
-    next?.role === 'pin' ||
-    next?.role === 'place' ||
-    next?.label === 'pin' ||
-    next?.label === 'state'
+/** The directory's place may be only a post office, and a name written after it is then the town. */
+function outranks(placed: Town, known: Town[], record?: PinRef): boolean {
+  return known.every(
+    town =>
+      town.words[0].index < placed.words[0].index &&
+      !findCity(textOf(town.words)) &&
+      !(town.labels.length === 0 && isSameTown(town, record?.district ?? '')),
   );
-}
-
-/** A town that no list knows is the last name before the state or the PIN. */
-function townByPosition(
-  message: Message,
-  phrases: Run[],
-  record?: PinRef,
-): Town | undefined {
-  const phrase = phrases.find(each => isBeforeStateOrPin(message, each));
-  if (!phrase) {
-    return undefined;
-  }
-  const last = lastOf(phrase);
-  const place = record?.place ?? '';
-  if (soundsLike(last.key, place) && !claimsNextName(phrase.slice(0, -1))) {
-    return {words: [last], labels: []};
-  }
-  // In a large city, an unknown name there is a neighbourhood.
-  const isInCity =
-    CITIES.find(place)?.state !== undefined && LATIN.test(last.key);
-  const isBareName =
-    phrase.length <= MOST_TOWN_WORDS &&
-    phrase.every(
-      word => isProper(word) || (word.kind === 'filler' && word.key.length > 2),
-    );
-  return isBareName && !isInCity ? {words: phrase, labels: []} : undefined;
-}
-
-/** A name with the PIN, or on a line of its own, outranks a post office named before it. */
-function townAfterPostOffice(
-  message: Message,
-  known: Town[],
-  placed?: Town,
-): Town | undefined {
-  if (!placed) {
-    return undefined;
-  }
-  const next = wordAfter(message, placed.words);
-  const isSetAsTown =
-    startsLine(placed.words[0]) ||
-    (next?.role === 'pin' && !SEPARATOR.test(next.before));
-  const areAllOffices = known.every(
-    ({words}) =>
-      !CITIES.find(textOf(words)) && words[0].index < placed.words[0].index,
-  );
-  return isSetAsTown && areAllOffices ? placed : undefined;
 }
 
 /** Takes the town in the customer's spelling, with any repeat, so that it is printed once. */
@@ -136,6 +76,7 @@ export function takeTown(
     (hasName && phrase === all[0] && phrase[0].index < start);
   const phrases = all.filter(phrase => !mayBeName(phrase));
   const known = knownTowns(
+    message,
     all.filter(
       phrase =>
         !mayBeName(phrase) ||
@@ -145,14 +86,14 @@ export function takeTown(
     record,
   );
 
-  const placed = townByPosition(message, phrases, record);
+  const placed = placedTown(message, phrases, record);
   const town =
     labelledTown(phrases) ??
-    townAfterPostOffice(message, known, placed) ??
+    (placed && outranks(placed, known, record) ? placed : undefined) ??
     bestKnownTown(known, record) ??
     known.at(-1) ??
     phrases.flatMap(districtIn).at(0) ??
-    placed;
+    townAfterStreet(message, phrases, record);
   if (!town) {
     return '';
   }
