@@ -1,3 +1,7 @@
+import {
+  activateKeepAwake,
+  deactivateKeepAwake,
+} from '@sayem314/react-native-keep-awake';
 import {Linking, Platform} from 'react-native';
 import type {BluetoothPrinter} from '@/shared/device/bluetoothPrinter';
 import type {Permissions} from '@/shared/device/permissions';
@@ -15,8 +19,22 @@ function openSettings(): Promise<void> {
 export function createBluetoothPrinter(
   permissions: Permissions,
 ): BluetoothPrinter {
+  const printer = joinTransports(
+    createBleTransport(),
+    classicTransport,
+    permissions,
+  );
   return {
-    ...joinTransports(createBleTransport(), classicTransport, permissions),
+    ...printer,
     openSettings,
+    // A sleeping phone stops the app's timers, and with them a label halfway.
+    connect(id) {
+      activateKeepAwake();
+      return printer.connect(id);
+    },
+    disconnect() {
+      deactivateKeepAwake();
+      return printer.disconnect();
+    },
   };
 }

@@ -19,7 +19,7 @@ export interface Nearby {
 const IDLE: Nearby = {status: 'idle', found: [], fault: null};
 
 export function useNearbyPrinters(): Nearby & {scan: () => Promise<void>} {
-  const {bluetoothPrinter} = useDevice();
+  const {bluetoothPrinter, permissions} = useDevice();
   const isFocused = useIsFocused();
   const [nearby, setNearby] = useState(IDLE);
   const running = useRef<AbortController>(null);
@@ -28,6 +28,11 @@ export function useNearbyPrinters(): Nearby & {scan: () => Promise<void>} {
   useEffect(() => () => running.current?.abort(), [isFocused]);
 
   async function scan(): Promise<void> {
+    // Asked first, so that a slow answer does not use up the scan's time.
+    if (!(await permissions.request('bluetooth'))) {
+      setNearby({...IDLE, status: 'done', fault: 'permission-denied'});
+      return;
+    }
     const stopper = new AbortController();
     const timer = setTimeout(() => stopper.abort(), SCAN_MS);
     running.current = stopper;

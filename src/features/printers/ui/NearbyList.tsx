@@ -32,6 +32,9 @@ export function NearbyList({status, found, fault, onPick}: Props): ReactNode {
   }
   return (
     <>
+      {fault && (
+        <Notice tone="danger" text={t(`printers.fault.${fault}.text`)} />
+      )}
       <SectionTitle>{t('printers.nearby')}</SectionTitle>
       {found.map(printer => (
         <Card key={printer.id} flush>
