@@ -88,3 +88,13 @@ it.each([
   const reach = {...corner, widthMm: 70, heightMm: 45};
   expect(isInside(inkBox(drawing.marks), reach)).toBe(true);
 });
+
+it('keeps the From address on the smallest address roll, whatever its offset', async () => {
+  const kit = await kitFor(LABELS);
+  const withoutFrom = {...kit, options: {...kit.options, from: null}};
+  const setup = rollSetup({widthMm: 50, heightMm: 30, offsetXmm: 0.5});
+
+  expect(drawPrinterLabel(setup, LABELS[0], kit)).not.toEqual(
+    drawPrinterLabel(setup, LABELS[0], withoutFrom),
+  );
+});

@@ -1,10 +1,13 @@
-import {drawLabel, drawReceiptLabel} from '@/entities/label/model/drawLabel';
+import {
+  drawLabel,
+  drawReceiptLabel,
+  paddedBox,
+} from '@/entities/label/model/drawLabel';
 import type {Label} from '@/entities/label/model/label';
 import type {LabelKit} from '@/entities/label/model/labelKit';
 import type {DrawnLabel} from '@/entities/label/model/labelWarning';
 import {isStickerSized} from '@/entities/sheet/model/stickerSize';
 import {DOTS_PER_MM} from '@/shared/drawing/bitmap/bitmap';
-import {shiftMarks} from '@/shared/drawing/marks';
 import {RECEIPT_WIDTHS, type LabelRoll, type PrinterSetup} from './printer';
 
 const DOT_MM = 1 / DOTS_PER_MM;
@@ -19,17 +22,17 @@ function drawRollLabel(
   kit: LabelKit,
 ): DrawnLabel {
   const reach = {
+    xMm: Math.max(offsetXmm, 0),
+    yMm: Math.max(offsetYmm, 0),
     widthMm: widthMm - Math.abs(offsetXmm),
     heightMm: heightMm - Math.abs(offsetYmm),
-    dotMm: DOT_MM,
   };
-  const {drawing, warnings} = drawLabel(label, reach, kit);
-  const marks = shiftMarks(
-    drawing.marks,
-    Math.max(offsetXmm, 0),
-    Math.max(offsetYmm, 0),
+  return drawLabel(
+    label,
+    {widthMm, heightMm, dotMm: DOT_MM},
+    kit,
+    paddedBox(reach),
   );
-  return {drawing: {widthMm, heightMm, marks}, warnings};
 }
 
 export function drawPrinterLabel(
