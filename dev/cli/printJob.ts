@@ -16,11 +16,7 @@ import {
   MAX_SCALE,
   MIN_SCALE,
 } from '@/entities/sheet/model/correction';
-import {integerBetween} from '@/shared/storage/schemas';
-
-function numberBetween(min: number, max: number): v.GenericSchema<number> {
-  return v.pipe(v.number(), v.minValue(min), v.maxValue(max));
-}
+import {integerBetween, numberWithin} from '@/shared/storage/schemas';
 
 function paymentOf(
   kind: Payment['kind'] | null,
@@ -41,8 +37,11 @@ const words = v.pipe(
   v.trim(),
 );
 const text = v.nullish(words, '');
-const offset = v.nullish(numberBetween(-MAX_OFFSET_MM, MAX_OFFSET_MM), 0);
-const scale = v.nullish(numberBetween(MIN_SCALE, MAX_SCALE), 1);
+const offset = v.nullish(
+  numberWithin({min: -MAX_OFFSET_MM, max: MAX_OFFSET_MM}),
+  0,
+);
+const scale = v.nullish(numberWithin({min: MIN_SCALE, max: MAX_SCALE}), 1);
 
 const address = v.object({
   name: text,
@@ -52,12 +51,12 @@ const address = v.object({
   state: text,
   pin: text,
   phone: text,
-  lat: v.nullish(numberBetween(-90, 90), () => undefined),
-  lng: v.nullish(numberBetween(-180, 180), () => undefined),
+  lat: v.nullish(numberWithin({min: -90, max: 90}), () => undefined),
+  lng: v.nullish(numberWithin({min: -180, max: 180}), () => undefined),
 });
 
 const addressRow = v.pipe(
-  v.object({
+  v.strictObject({
     address,
     codRupees: v.nullish(integerBetween(1, MAX_COD_RUPEES), null),
     payment: v.nullish(v.picklist(['prepaid', 'cod']), null),
@@ -82,7 +81,7 @@ const addressRow = v.pipe(
 );
 
 const itemRow = v.pipe(
-  v.object({item: v.pipe(words, v.nonEmpty('It is empty'))}),
+  v.strictObject({item: v.pipe(words, v.nonEmpty('It is empty'))}),
   v.transform(({item}): Label => ({kind: 'item', text: item})),
 );
 
@@ -90,7 +89,7 @@ const row = v.lazy(input =>
   input instanceof Object && 'item' in input ? itemRow : addressRow,
 );
 
-const jobSchema = v.object({
+const jobSchema = v.strictObject({
   sheet: v.string(),
   rows: v.pipe(v.array(row), v.nonEmpty('There is nothing to print')),
   start: v.nullish(v.number(), 1),
