@@ -29,7 +29,7 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 export function FlowStack(): ReactNode {
   return (
     <Stack.Navigator
-      screenOptions={{headerShown: false}}
+      screenOptions={{headerShown: false, statusBarStyle: 'light'}}
       screenLayout={guardScreen}>
       <Stack.Screen name="Home" component={HomeDrawer} />
       <Stack.Screen name="Paste" getComponent={() => PasteScreen} />

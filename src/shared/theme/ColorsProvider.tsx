@@ -1,5 +1,5 @@
-import {createContext, useContext, type ReactNode} from 'react';
-import {useColorScheme} from 'react-native';
+import {createContext, useContext, useEffect, type ReactNode} from 'react';
+import {Appearance, useColorScheme} from 'react-native';
 import {
   DARK_COLORS,
   LIGHT_COLORS,
@@ -17,6 +17,12 @@ interface Props {
 export function ColorsProvider({choice, children}: Props): ReactNode {
   const phoneScheme = useColorScheme();
   const scheme = choice === 'system' ? phoneScheme : choice;
+  // The keyboard and the system's dialogs follow this.
+  useEffect(
+    () => Appearance.setColorScheme(choice === 'system' ? 'auto' : choice),
+    [choice],
+  );
+
   return (
     <ColorsContext value={scheme === 'dark' ? DARK_COLORS : LIGHT_COLORS}>
       {children}

@@ -15,7 +15,13 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import {Portal} from '@gorhom/portal';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, StyleSheet, View} from 'react-native';
+import {
+  AccessibilityInfo,
+  Keyboard,
+  StyleSheet,
+  View,
+  type ViewInstance,
+} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useBackButton} from '../navigation/useBackButton';
 import {useColors} from '../theme/ColorsProvider';
@@ -83,6 +89,7 @@ function SlidingPanel({visible, title, onClose, children}: Props): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheet>(null);
+  const heading = useRef<ViewInstance>(null);
   const slide = useBottomSheetTimingConfigs({duration: SLIDE_MS});
   const closable = onClose !== undefined;
 
@@ -93,6 +100,12 @@ function SlidingPanel({visible, title, onClose, children}: Props): ReactNode {
       sheet.current?.close();
     }
   }, [visible]);
+
+  function focusHeading(snapIndex: number): void {
+    if (snapIndex === 0 && heading.current) {
+      AccessibilityInfo.sendAccessibilityEvent(heading.current, 'focus');
+    }
+  }
 
   const renderBackdrop = useCallback(
     (props: BottomSheetBackdropProps) => (
@@ -112,6 +125,7 @@ function SlidingPanel({visible, title, onClose, children}: Props): ReactNode {
   return (
     <View
       aria-hidden={!visible}
+      onAccessibilityEscape={onClose}
       collapsable={false}
       style={[StyleSheet.absoluteFill, !visible && styles.leaving]}>
       <BottomSheet
@@ -122,6 +136,9 @@ function SlidingPanel({visible, title, onClose, children}: Props): ReactNode {
         animationConfigs={slide}
         topInset={insets.top + MIN_TOUCH}
         enablePanDownToClose={closable}
+        // Leaves sideways drags to whatever scrolls inside.
+        activeOffsetY={[-10, 10]}
+        onChange={focusHeading}
         onClose={visible ? onClose : undefined}
         backdropComponent={renderBackdrop}
         backgroundComponent={null}
@@ -131,9 +148,9 @@ function SlidingPanel({visible, title, onClose, children}: Props): ReactNode {
           <View
             style={[styles.content, {paddingBottom: insets.bottom + GUTTER}]}>
             <KeptWhileLeaving leaving={!visible}>
-              <Text role="heading" variant="title">
-                {title}
-              </Text>
+              <View ref={heading} accessible role="heading">
+                <Text variant="title">{title}</Text>
+              </View>
               {children}
             </KeptWhileLeaving>
           </View>

@@ -1,6 +1,7 @@
-import {useCallback, useRef, useState, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {createRequiredContext} from '../lib/createRequiredContext';
+import {useQuestion} from '../lib/useQuestion';
 import {BottomPanel} from './BottomPanel';
 import {Button} from './Button';
 import {Text} from './Text';
@@ -21,41 +22,28 @@ export {useConfirm};
 
 export function ConfirmProvider({children}: {children: ReactNode}): ReactNode {
   const {t} = useTranslation();
-  const [question, setQuestion] = useState<Question | null>(null);
-  const resolveAnswer = useRef<(confirmed: boolean) => void>(null);
-
-  const confirm = useCallback<Confirm>(next => {
-    resolveAnswer.current?.(false);
-    setQuestion(next);
-    return new Promise(resolve => {
-      resolveAnswer.current = resolve;
-    });
-  }, []);
-
-  function answer(confirmed: boolean): void {
-    setQuestion(null);
-    resolveAnswer.current?.(confirmed);
-  }
+  const [open, confirm] = useQuestion<Question, boolean>(false);
+  const question = open?.about;
 
   return (
     <ConfirmContext value={confirm}>
       {children}
       <BottomPanel
-        visible={question !== null}
+        visible={open !== null}
         title={question?.title ?? ''}
-        onClose={() => answer(false)}>
+        onClose={() => open?.answer(false)}>
         {question && (
           <>
             <Text color="muted">{question.message}</Text>
             <Button
               kind={question.destructive ? 'danger' : 'main'}
               label={question.confirmLabel}
-              onPress={() => answer(true)}
+              onPress={() => open.answer(true)}
             />
             <Button
               kind="soft"
               label={question.cancelLabel ?? t('common.cancel')}
-              onPress={() => answer(false)}
+              onPress={() => open.answer(false)}
             />
           </>
         )}

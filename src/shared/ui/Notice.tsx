@@ -6,6 +6,7 @@ import {GAP, MIN_TOUCH, RADIUS} from '../theme/metrics';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 import {Touchable, type Action} from './Touchable';
+import {useAnnouncement} from './useAnnouncement';
 
 const ICONS: Record<Tone, IconName> = {
   accent: 'information-outline',
@@ -32,6 +33,7 @@ export function Notice({
   const colors = useColors();
   const {ink, fill} = TONES[tone];
   const urgent = tone === 'doubt' || tone === 'danger';
+  useAnnouncement(tone === 'danger' ? text : undefined);
   return (
     <View style={[styles.notice, {backgroundColor: colors[fill]}]}>
       <Icon name={icon} size={22} color={ink} />
@@ -67,12 +69,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     borderRadius: RADIUS.field,
   },
-  text: {flex: 1, paddingVertical: 10, fontSize: 15, lineHeight: 22},
+  text: {flex: 1, paddingVertical: 10, fontSize: 15, lineHeight: 23},
   action: {
     minHeight: MIN_TOUCH,
     minWidth: MIN_TOUCH,
     maxWidth: '36%',
     justifyContent: 'center',
   },
-  actionLabel: {fontSize: 15, lineHeight: 22},
+  actionLabel: {fontSize: 15, lineHeight: 23},
 });

@@ -4,6 +4,7 @@ import {useColors} from '../theme/ColorsProvider';
 import {MIN_TOUCH, RADIUS} from '../theme/metrics';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+import {useHasLargeText} from './useHasLargeText';
 
 interface Props<Value> {
   /** Read out by screen readers. */
@@ -26,6 +27,7 @@ export function Segmented<Value extends string>({
   style,
 }: Props<Value>): ReactNode {
   const colors = useColors();
+  const hasLargeText = useHasLargeText();
   const chosenLook = {
     backgroundColor: colors.card,
     borderColor: colors.fieldLine,
@@ -46,6 +48,7 @@ export function Segmented<Value extends string>({
             style={[
               styles.option,
               options.length > MOST_IN_ONE_ROW && styles.third,
+              hasLargeText && styles.whole,
             ]}>
             <View style={[styles.face, chosen && chosenLook]}>
               <Text
@@ -65,6 +68,7 @@ export function Segmented<Value extends string>({
 
 const styles = StyleSheet.create({
   track: {flexDirection: 'row', flexWrap: 'wrap', borderRadius: RADIUS.field},
+  whole: {flexBasis: '100%'},
   third: {flexBasis: '30%'},
   option: {flexGrow: 1, flexBasis: 0, minHeight: MIN_TOUCH, padding: INSET},
   face: {
@@ -75,5 +79,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: 'transparent',
   },
-  label: {fontSize: 15, lineHeight: 22},
+  label: {fontSize: 15, lineHeight: 23},
 });

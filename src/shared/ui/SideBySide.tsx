@@ -1,9 +1,13 @@
 import {Children, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {GAP} from '../theme/metrics';
+import {useHasLargeText} from './useHasLargeText';
 
-/** Gives each child an equal share of a row. */
+/** Gives each child an equal share of a row, or with large text a row of its own. */
 export function SideBySide({children}: {children: ReactNode}): ReactNode {
+  if (useHasLargeText()) {
+    return <View style={styles.column}>{children}</View>;
+  }
   return (
     <View style={styles.row}>
       {Children.map(
@@ -16,5 +20,6 @@ export function SideBySide({children}: {children: ReactNode}): ReactNode {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: GAP},
+  column: {gap: GAP},
   share: {flex: 1},
 });

@@ -5,6 +5,7 @@ import {useColors} from '../theme/ColorsProvider';
 import {RADIUS} from '../theme/metrics';
 import {Input, type InputProps} from './Input';
 import {Text} from './Text';
+import {useAnnouncement} from './useAnnouncement';
 
 export interface TextFieldProps extends Omit<InputProps, 'style'> {
   label: string;
@@ -52,6 +53,7 @@ export function TextField({
   const [focused, setFocused] = useState(false);
   const outline = outlineOf(!!error, inDoubt, focused);
   const footnote = error || hint;
+  useAnnouncement(error);
 
   return (
     <View style={style}>

@@ -6,6 +6,7 @@ import {Card} from '@/shared/ui/Card';
 import {IconTile} from '@/shared/ui/IconTile';
 import {Text} from '@/shared/ui/Text';
 import {Touchable} from '@/shared/ui/Touchable';
+import {useHasLargeText} from '@/shared/ui/useHasLargeText';
 
 const CHOICES = [
   {route: 'Paste', icon: 'content-paste'},
@@ -25,10 +26,14 @@ export function AddChoices({
   onChoose: (route: AddRoute) => void;
 }): ReactNode {
   const {t} = useTranslation();
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.grid}>
       {CHOICES.map(({route, icon}) => (
-        <Card key={route} flush style={styles.card}>
+        <Card
+          key={route}
+          flush
+          style={[styles.card, hasLargeText && styles.wide]}>
           <Touchable
             aria-label={t(`queue.add.${route}`)}
             onPress={() => onChoose(route)}
@@ -47,6 +52,7 @@ export function AddChoices({
 const styles = StyleSheet.create({
   grid: {flexDirection: 'row', flexWrap: 'wrap', gap: GAP},
   card: {flexGrow: 1, flexBasis: '40%'},
+  wide: {flexBasis: '100%'},
   choice: {
     flexGrow: 1,
     minHeight: 64,
@@ -57,5 +63,5 @@ const styles = StyleSheet.create({
     paddingRight: 4,
     paddingVertical: 8,
   },
-  label: {flex: 1, fontSize: 15, lineHeight: 22},
+  label: {flex: 1, fontSize: 15, lineHeight: 23},
 });

@@ -21,7 +21,7 @@ interface Props {
 }
 
 /** With the keyboard up, a small phone has room for little more than this and one field. */
-const DRAWING_DP = {withKeyboard: 96, alone: 148};
+const DRAWING_DP = {withKeyboard: 64, alone: 148};
 
 function verdictsOn(layout: SheetLayout, t: TFunction): BadgeProps[] {
   const {tooWideMm, tooTallMm} = overhangOf(layout);
@@ -47,9 +47,8 @@ function verdictsOn(layout: SheetLayout, t: TFunction): BadgeProps[] {
 /** The live drawing, whether the labels fit, and what the focused measure means. */
 export function LayoutCard({layout, focused}: Props): ReactNode {
   const {t} = useTranslation();
-  const sizeDp = useKeyboardState(({isVisible}) =>
-    isVisible ? DRAWING_DP.withKeyboard : DRAWING_DP.alone,
-  );
+  const isTyping = useKeyboardState(keyboard => keyboard.isVisible);
+  const sizeDp = isTyping ? DRAWING_DP.withKeyboard : DRAWING_DP.alone;
   // While a field is half typed, the drawing keeps its last good shape.
   const [drawn, setDrawn] = useState<SheetLayout>(DEFAULT_SHEET);
   if (layout && !shallow(layout, drawn)) {
@@ -68,12 +67,14 @@ export function LayoutCard({layout, focused}: Props): ReactNode {
           verdictsOn(layout, t).map(verdict => (
             <Badge key={verdict.label} {...verdict} />
           ))}
-        {isSticker && (
+        {isSticker && !isTyping && (
           <Badge tone="neutral" label={t('sheetEditor.itemsOnly')} />
         )}
-        <Text variant="caption" color="muted" maxFontSizeMultiplier={1.3}>
-          {t(`sheetEditor.about.${focused ?? 'none'}`)}
-        </Text>
+        {!(isTyping && layout) && (
+          <Text variant="caption" color="muted" maxFontSizeMultiplier={1.3}>
+            {t(`sheetEditor.about.${focused ?? 'none'}`)}
+          </Text>
+        )}
       </View>
     </Card>
   );
