@@ -8,7 +8,7 @@ import {NEARBY_PRINTERS} from '../../dev/standIns/bluetoothPrinter';
 import type {StandIns} from '../../dev/standIns/standIns';
 import {expectScreen, openApp, tap} from './app';
 
-export const RECEIPT_PRINTER = {
+const RECEIPT_PRINTER = {
   ...NEARBY_PRINTERS[0],
   ...defaultSetup('receipt58'),
 };

@@ -1,4 +1,5 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
+import type {GeoPoint} from '@/entities/address/model/address';
 import type {AddressLabel} from '@/entities/label/model/label';
 
 /** The screens in the drawer. */
@@ -16,11 +17,12 @@ export type StackRoutes = {
         problem?: 'scan-failed' | 'scan-empty';
       }
     | undefined;
-  Review:
+  Review: {sharedLocation?: GeoPoint} & (
     | {of: 'messages'; texts: string[]}
     | {of: 'draft'; label: AddressLabel; saveToBook?: boolean; rowId?: string}
     | {of: 'rows'; rowIds: string[]}
-    | {of: 'entry'; entryId?: string};
+    | {of: 'entry'; entryId?: string}
+  );
   Scan: {imagePath: string} | undefined;
   AttachLocation: {text: string};
   Import: undefined;

@@ -6,6 +6,7 @@ import {
 } from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useConfirm} from '../ui/ConfirmProvider';
+import {useThisScreen} from './useThisScreen';
 
 /** Asks whether unsaved edits may be thrown away. */
 export function useConfirmDiscard(): () => Promise<boolean> {
@@ -27,6 +28,7 @@ export function useConfirmDiscard(): () => Promise<boolean> {
  */
 export function useLeaveGuard(hasEdits: boolean): (go?: () => void) => void {
   const navigation = useNavigation();
+  const thisScreen = useThisScreen();
   const confirmDiscard = useConfirmDiscard();
   const saved = useRef(false);
 
@@ -38,7 +40,7 @@ export function useLeaveGuard(hasEdits: boolean): (go?: () => void) => void {
 
   usePreventRemove(hasEdits, ({data}) => void leaveIfAllowed(data.action));
 
-  return (go = () => navigation.goBack()) => {
+  return (go = () => thisScreen.close()) => {
     saved.current = true;
     go();
   };

@@ -1,4 +1,5 @@
 import type {Address, AddressText} from '@/entities/address/model/address';
+import {bundledPinDirectory} from '@/entities/address/model/bundledPinDirectory';
 import {checkAddress} from '@/entities/address/model/checkAddress';
 import {
   startDraft,
@@ -19,8 +20,10 @@ import {RAVI_MESSAGE, TWO_PINS_MESSAGE} from '../../support/messages';
 import {tenPins} from '../../support/tenPins';
 
 function draftOf(message: string) {
-  return startDraft(splitAddress(message, tenPins).address, message);
+  return startDraft(splitAddress(message, tenPins).address, tenPins, message);
 }
+
+const draftFrom = (address: Address) => startDraft(address, tenPins);
 
 function after(draft: AddressDraft, edits: Partial<AddressText>) {
   const edited = Object.entries(edits).reduce(
@@ -69,24 +72,24 @@ it('takes the place from the PIN when asked to', () => {
 });
 
 it('doubts the PIN when the state is changed to another one', () => {
-  expect(reasonsOf(after(startDraft(RAVI), {state: 'Kerala'}))).toEqual([
+  expect(reasonsOf(after(draftFrom(RAVI), {state: 'Kerala'}))).toEqual([
     'other-state',
   ]);
 });
 
 it('settles a PIN from another state when the state is mended', () => {
-  const draft = startDraft(checkAddress({...RAVI, state: 'Kerala'}, tenPins));
+  const draft = draftFrom(checkAddress({...RAVI, state: 'Kerala'}, tenPins));
   expect(reasonsOf(after(draft, {state: 'MH'}))).toEqual([]);
 });
 
 it('does not raise again a doubt that was confirmed before saving', () => {
   expect(
-    reasonsOf(after(startDraft({...RAVI, pin: '411069'}), {line2: 'Camp'})),
+    reasonsOf(after(draftFrom({...RAVI, pin: '411069'}), {line2: 'Camp'})),
   ).toEqual([]);
 });
 
 it('lets a confirmation lapse when the value changes', () => {
-  const draft = startDraft(checkAddress({...RAVI, pin: '411069'}, tenPins));
+  const draft = draftFrom(checkAddress({...RAVI, pin: '411069'}, tenPins));
   const confirmed = withConfirmed(draft, draft.original.doubts[0]);
   expect(reasonsOf(after(confirmed, {}))).toEqual([]);
   expect(reasonsOf(after(confirmed, {pin: '411070'}))).toEqual([
@@ -105,8 +108,27 @@ it.each([
   ['Matru Chhaya', 'Matru Chhaya, Flat 2'],
   ['', 'Flat 2'],
 ])('trades a name in the lines for the guess "%s"', (name, line1) => {
-  const draft = startDraft({...RAVI, name, line1: 'Ravi Kumar, Flat 2'});
+  const draft = draftFrom({...RAVI, name, line1: 'Ravi Kumar, Flat 2'});
   expect(
     withCandidate(draft, 'name', 'Ravi Kumar', tenPins).fields,
   ).toMatchObject({name: 'Ravi Kumar', line1});
+});
+
+it('leaves a street alone that merely holds the picked name', () => {
+  const draft = draftFrom({...RAVI, line1: 'Flat 2, Rajiv Gandhi Nagar'});
+  expect(
+    withCandidate(draft, 'name', 'Rajiv Gandhi', tenPins).fields.line1,
+  ).toBe('Flat 2, Rajiv Gandhi Nagar');
+});
+
+it('doubts a new PIN in the same state while the old PIN’s town stands', () => {
+  const draft = withField(
+    draftFrom(RAVI),
+    'pin',
+    '440001',
+    bundledPinDirectory,
+  );
+  expect(reasonsOf(draftAddress(draft, bundledPinDirectory))).toEqual([
+    'other-town',
+  ]);
 });

@@ -1,9 +1,13 @@
 import {builtInSheet} from '@/entities/sheet/model/builtInSheets';
 import {cellOutlines} from '@/entities/sheet/model/cellOutlines';
 import {cellBox} from '@/entities/sheet/model/cells';
-import {cellInkBox} from '@/entities/sheet/model/inkArea';
+import {printablePart} from '@/entities/sheet/model/inkArea';
+import type {Sheet} from '@/entities/sheet/model/sheet';
 
 const EDGE_TO_EDGE = builtInSheet('a4-24-70x37');
+
+const cellInkBox = (sheet: Sheet, cell: number) =>
+  printablePart(sheet, cellBox(sheet, cell));
 
 it.each([
   ['a4-24-70x37', {xMm: 6, yMm: 6, widthMm: 64, heightMm: 31}],

@@ -1,5 +1,5 @@
 import type {Label} from '@/entities/label/model/label';
-import {RAVI, SUNITA} from '../../../dev/samples/sampleAddresses';
+import {MOUMITA, RAVI, SUNITA} from '../../../dev/samples/sampleAddresses';
 import {addressLabel} from '../../../dev/samples/sampleShop';
 import {
   expectScreen,
@@ -84,3 +84,14 @@ it.each([
     expect(await linesInBook(app)).toEqual(lines);
   },
 );
+
+it('keeps a stored phone and location that a repeat customer leaves out', async () => {
+  const app = await openShop([], ({addressBook}) => addressBook.save(MOUMITA));
+  await pasteAndParse('Moumita Roy\nEC-40 Sector 5, Salt Lake\nKolkata 700091');
+  await tap('Save to address book', 'switch');
+  await tap('Add to queue');
+  await expectScreen('Print queue');
+  expect((await app.stored()).addressBook.store.getState()).toMatchObject([
+    {address: {phone: MOUMITA.phone, lat: MOUMITA.lat}},
+  ]);
+});

@@ -1,7 +1,8 @@
 import type {Stores} from '@/app/stores';
 import type {Label} from '@/entities/label/model/label';
+import {pause} from '@/shared/lib/pause';
 import {itemLabel} from '../../../dev/samples/sampleShop';
-import {expectText, tap} from '../../support/app';
+import {expectScreen, expectText, tap} from '../../support/app';
 import {RAVI_MESSAGE} from '../../support/messages';
 import {
   addressLabels,
@@ -65,6 +66,40 @@ it('says so when the print dialog does not open', async () => {
   await expectText(/Could not print/);
 });
 
+it('asks again when the answer could not be saved', async () => {
+  const app = await openPrint(addressLabels(1));
+  app.device.repository.setFailing(true);
+  await printAndAnswer('Yes, printed');
+  await expectText('Could not save');
+  app.device.repository.setFailing(false);
+  await tap('Yes, printed');
+  await expectText('Clear 1 label');
+});
+
+it('leaves the part-used sheet alone when printing on plain paper', async () => {
+  const app = await openPrint(addressLabels(1), ({sheets}) =>
+    sheets.setNextCell('a4-12', 7),
+  );
+  await tap('Cut lines', 'switch');
+  await printAndAnswer('Yes, printed', 'Keep in the queue');
+  expect(
+    (await app.stored()).sheets.memos.getState().get('a4-12').nextCell,
+  ).toBe(7);
+});
+
+it('opens a share that waited for the end of a print', async () => {
+  const app = await openPrint(addressLabels(1));
+  const {commit} = app.device.repository;
+  app.device.repository.commit = changes =>
+    pause(150).then(() => commit(changes));
+  await tapPrint();
+  await expectText('Did 1 label print?');
+  await app.share({kind: 'text', text: '18.5204,73.8567'});
+  await tap('Yes, printed');
+  await tap('Keep in the queue');
+  await expectScreen('Shared location');
+});
+
 describe('where only a one-page job prints at true size', () => {
   async function openOnAndroid16(
     labels: Label[],
@@ -105,6 +140,6 @@ describe('where only a one-page job prints at true size', () => {
     );
     await printAndAnswer('Yes, and stop here');
     await expectText('Print 8 labels');
-    expect(await app.queued()).toMatchObject([{copies: 8}]);
+    expect(await app.queued()).toMatchObject([{copies: 20, copiesLeft: 8}]);
   });
 });

@@ -45,7 +45,7 @@ it('reads an amount with Indian grouping', async () => {
   });
 });
 
-it.each(['', '0', '14.50', '14,50'])(
+it.each(['0', '14.50', '14,50'])(
   'refuses "%s" as a COD amount',
   async amount => {
     await openApp();
@@ -84,4 +84,12 @@ it('says when the address is already in the queue', async () => {
   const app = await openShop([addressLabel(SUNITA)]);
   await app.share({kind: 'text', text: SUNITA_MESSAGE});
   await expectText(/is already in the queue/);
+});
+
+it('flags a COD parcel that is saved without its amount', async () => {
+  await openApp();
+  await pasteAndParse(RAVI_MESSAGE);
+  await tap('COD', 'radio');
+  await tap('Add to queue');
+  await expectText('Add COD amount');
 });

@@ -25,6 +25,7 @@ it.each([
 
 it.each([
   `${ADDRESS}\nOpen 10:00 to 18:30`,
+  'Anil Verma\nOnline\n7 Nehru Lane',
   `Flat 4G\n${ADDRESS}`,
   `5G, Om Apts\n${ADDRESS}`,
   `3G\n${ADDRESS}`,

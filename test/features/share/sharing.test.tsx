@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {RAVI} from '../../../dev/samples/sampleAddresses';
+import {MOUMITA, RAVI} from '../../../dev/samples/sampleAddresses';
 import {SAMPLE_IMAGES} from '../../../dev/samples/sampleImages';
 import {addressLabel} from '../../../dev/samples/sampleShop';
 import {
@@ -99,4 +99,36 @@ it('says that a shared short link has no coordinates', async () => {
   const app = await openShop([addressLabel(RAVI)]);
   await app.share({kind: 'text', text: 'https://maps.app.goo.gl/AbCd123'});
   await expectText(/short maps link has no coordinates/);
+});
+
+it('attaches a location to the address that is still in Review', async () => {
+  const app = await openApp();
+  await app.share({kind: 'text', text: RAVI_MESSAGE});
+  await expectScreen('Review address');
+  await app.share(LOCATION);
+  await tapRow('The address that you have open');
+  expect(await fieldText('Location pin')).toBe('18.5204, 73.8567');
+});
+
+it('asks before a shared location replaces another', async () => {
+  const app = await openShop([addressLabel(MOUMITA)]);
+  await app.share(LOCATION);
+  await tapRow('Moumita');
+  await expectText('Replace the location?');
+});
+
+it('reads both of two images that arrive together', async () => {
+  const device = createTestDevice();
+  device.shareInbox.receive(
+    ['Printed address', 'Hindi address'].map(imagePath => ({
+      kind: 'image',
+      imagePath,
+    })),
+  );
+  await openApp({device});
+  await tap('Parse');
+  await tap('Add to queue');
+  expect(await fieldText('Customer’s message')).toBe(
+    SAMPLE_IMAGES['Printed address'],
+  );
 });

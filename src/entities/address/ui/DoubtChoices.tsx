@@ -126,7 +126,7 @@ export function DoubtChoices(props: Props): ReactNode {
 const styles = StyleSheet.create({
   doubt: {gap: 8, padding: 10},
   reason: {flexDirection: 'row', gap: 8, paddingHorizontal: 4},
-  reasonText: {flex: 1, fontSize: 15},
+  reasonText: {flex: 1, fontSize: 15, lineHeight: 23},
   choices: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
   choice: {
     flexGrow: 1,

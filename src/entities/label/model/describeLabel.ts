@@ -1,3 +1,4 @@
+import type {Address} from '@/entities/address/model/address';
 import {
   addressPlace,
   addressTitle,
@@ -13,7 +14,7 @@ export function labelPlace(label: Label): string {
   return label.kind === 'item' ? '' : addressPlace(label.snapshot);
 }
 
-export function lacksCodAmount({payment}: AddressLabel): boolean {
+function lacksCodAmount({payment}: AddressLabel): boolean {
   return payment?.kind === 'cod' && payment.rupees === null;
 }
 
@@ -21,5 +22,11 @@ export function hasDoubts(label: Label): boolean {
   return (
     label.kind === 'address' &&
     (label.snapshot.doubts.length > 0 || lacksCodAmount(label))
+  );
+}
+
+export function addressesOf(labels: readonly Label[]): Address[] {
+  return labels.flatMap(label =>
+    label.kind === 'address' ? label.snapshot : [],
   );
 }

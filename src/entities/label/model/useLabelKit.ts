@@ -49,12 +49,16 @@ export function useLabelKit(
 
   const load = useEffectEvent(() => loadKit(labels, options));
   useEffect(() => {
+    let isWanted = true;
     if (isLoading) {
       load().then(
-        ({typesetter}) => setOpened({fonts, typesetter}),
-        () => setOpened({fonts, typesetter: null}),
+        ({typesetter}) => isWanted && setOpened({fonts, typesetter}),
+        () => isWanted && setOpened({fonts, typesetter: null}),
       );
     }
+    return () => {
+      isWanted = false;
+    };
   }, [fonts, isLoading]);
 
   return useMemo(() => {

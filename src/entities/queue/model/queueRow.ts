@@ -1,8 +1,6 @@
 import type {AddressText} from '@/entities/address/model/address';
-import {
-  destinationKey,
-  isSameDestination,
-} from '@/entities/address/model/sameCustomer';
+import {destinationKey} from '@/entities/address/model/sameCustomer';
+import {addressesOf} from '@/entities/label/model/describeLabel';
 import type {Label} from '@/entities/label/model/label';
 import type {Limits} from '@/shared/lib/numbers';
 
@@ -15,6 +13,8 @@ export interface QueueRow {
   /** Rows print in rising order. */
   order: number;
   copies: number;
+  /** Set while only some of the copies have printed. */
+  copiesLeft?: number;
   createdAt: string;
   /** Set once the seller confirms that the row printed. */
   printedAt?: string;
@@ -26,32 +26,22 @@ export function rowsToPrint(rows: readonly QueueRow[]): readonly QueueRow[] {
   return waiting.length > 0 ? waiting : rows;
 }
 
-export function countLabels(rows: readonly {copies: number}[]): number {
-  return rows.reduce((count, row) => count + row.copies, 0);
+type Copies = Pick<QueueRow, 'copies' | 'copiesLeft'>;
+
+export function copiesToPrint({copies, copiesLeft}: Copies): number {
+  return copiesLeft ?? copies;
 }
 
-export function isInQueue(
-  rows: readonly QueueRow[],
-  address: AddressText,
-): boolean {
-  return rows.some(
-    ({label}) =>
-      label.kind === 'address' && isSameDestination(label.snapshot, address),
-  );
+export function countLabels(rows: readonly Copies[]): number {
+  return rows.reduce((count, row) => count + copiesToPrint(row), 0);
 }
 
-/** As `isInQueue`, for many labels at once. Items are never counted as repeats. */
-export function alreadyInQueue(
+/** A test of whether one of these rows already goes to an address. */
+export function queuedTest(
   rows: readonly QueueRow[],
-  labels: readonly Label[],
-): Label[] {
+): (address: AddressText) => boolean {
   const queued = new Set(
-    rows.map(
-      ({label}) => label.kind === 'address' && destinationKey(label.snapshot),
-    ),
+    addressesOf(rows.map(row => row.label)).map(destinationKey),
   );
-  return labels.filter(
-    label =>
-      label.kind === 'address' && queued.has(destinationKey(label.snapshot)),
-  );
+  return address => queued.has(destinationKey(address));
 }

@@ -1,6 +1,7 @@
 import {v4 as uuid} from 'uuid';
 import * as v from 'valibot';
 import type {StoreApi} from 'zustand/vanilla';
+import {ADDRESS_FIELDS, locationOf} from '@/entities/address/model/address';
 import type {Label} from '@/entities/label/model/label';
 import {labelSchema} from '@/entities/label/model/labelSchema';
 import type {Database} from '@/shared/storage/database';
@@ -9,7 +10,7 @@ import {
   integerBetween,
   timestamp,
 } from '@/shared/storage/schemas';
-import {COPIES, type QueueRow} from './queueRow';
+import {COPIES, copiesToPrint, type QueueRow} from './queueRow';
 
 interface NewRow {
   id?: string;
@@ -26,6 +27,8 @@ export interface Queue {
   edit: (id: string, label: Label) => void;
   setCopies: (ids: readonly string[], copies: number) => void;
   markPrinted: (ids: readonly string[]) => void;
+  /** For the rows that a print did not finish. */
+  markWaiting: (copiesLeftById: ReadonlyMap<string, number>) => void;
   /** Moves rows to just after another row, or to the top if that is null. */
   moveAfter: (ids: readonly string[], afterId: string | null) => void;
   remove: (ids: readonly string[]) => void;
@@ -36,9 +39,25 @@ const rowSchema: v.GenericSchema<QueueRow> = v.object({
   label: labelSchema,
   order: finiteNumber,
   copies: integerBetween(COPIES.min, COPIES.max),
+  copiesLeft: v.optional(integerBetween(COPIES.min, COPIES.max)),
   createdAt: timestamp,
   printedAt: v.optional(timestamp),
 });
+
+/** Equal for two labels that differ only in what is never printed. */
+function printedText(label: Label): string {
+  if (label.kind === 'item') {
+    return label.text;
+  }
+  const {snapshot, payment, orderRef, note} = label;
+  return JSON.stringify([
+    ADDRESS_FIELDS.map(field => snapshot[field]),
+    locationOf(snapshot),
+    payment,
+    orderRef,
+    note,
+  ]);
+}
 
 function inOrder(rows: QueueRow[]): QueueRow[] {
   return rows.sort((a, b) => a.order - b.order);
@@ -79,12 +98,35 @@ export function createQueue(database: Database): Queue {
 
   function edit(id: string, label: Label): void {
     const before = rows().find(row => row.id === id)?.label;
-    // Parsing puts the keys in their stored order, so equal labels give equal text.
-    if (
-      JSON.stringify(v.parse(labelSchema, label)) !== JSON.stringify(before)
-    ) {
-      change([id], {label, printedAt: undefined});
-    }
+    const printsAlike = before && printedText(before) === printedText(label);
+    change(
+      [id],
+      printsAlike
+        ? {label}
+        : {label, printedAt: undefined, copiesLeft: undefined},
+    );
+  }
+
+  function setCopies(ids: readonly string[], copies: number): void {
+    const unchanged = new Set(
+      rows().flatMap(row => (row.copies === copies ? row.id : [])),
+    );
+    change(
+      ids.filter(id => !unchanged.has(id)),
+      {copies, copiesLeft: undefined},
+    );
+  }
+
+  function markWaiting(copiesLeftById: ReadonlyMap<string, number>): void {
+    put(
+      rows().flatMap(row => {
+        const copiesLeft = copiesLeftById.get(row.id);
+        const isAsMarked = copiesLeft === copiesToPrint(row) && !row.printedAt;
+        return copiesLeft === undefined || isAsMarked
+          ? []
+          : {...row, copiesLeft, printedAt: undefined};
+      }),
+    );
   }
 
   function moveAfter(ids: readonly string[], afterId: string | null): void {
@@ -110,8 +152,10 @@ export function createQueue(database: Database): Queue {
     add: labels => addRows(labels.map(label => ({label, copies: 1}))),
     addRows,
     edit,
-    setCopies: (ids, copies) => change(ids, {copies}),
-    markPrinted: ids => change(ids, {printedAt: new Date().toISOString()}),
+    setCopies,
+    markWaiting,
+    markPrinted: ids =>
+      change(ids, {printedAt: new Date().toISOString(), copiesLeft: undefined}),
     moveAfter,
     remove,
   };

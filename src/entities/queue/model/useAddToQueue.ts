@@ -4,7 +4,7 @@ import type {Label} from '@/entities/label/model/label';
 import {useSave} from '@/shared/storage/useSave';
 import {useConfirm} from '@/shared/ui/ConfirmProvider';
 import {useToast} from '@/shared/ui/ToastProvider';
-import {alreadyInQueue} from './queueRow';
+import {queuedTest} from './queueRow';
 import {useQueue} from './useQueue';
 
 /** Adds ready labels and says so. It asks first where the queue already has one of them. */
@@ -19,7 +19,10 @@ export function useAddToQueue(): (
 
   return async rows => {
     const labels = rows.map(row => row.label);
-    const repeats = alreadyInQueue(queue.store.getState(), labels);
+    const isQueued = queuedTest(queue.store.getState());
+    const repeats = labels.filter(
+      label => label.kind === 'address' && isQueued(label.snapshot),
+    );
     const named = (some: readonly Label[]): {count: number; name: string} => ({
       count: some.length,
       name: some[0] ? labelTitle(some[0]) : '',

@@ -1,6 +1,5 @@
 import type {Box, RectMark} from '@/shared/drawing/drawing';
-import {cellBox} from './cells';
-import {PAPER_SIZES, type PageSize, type SheetLayout} from './sheet';
+import {PAPER_SIZES, type PageSize} from './sheet';
 
 /** Ink in an office printer's margin is cut off, or makes Android shrink the page. */
 const OFFICE_PAPER_MARGIN_MM = 6;
@@ -47,9 +46,4 @@ export function printableLines(page: PageSize, lines: RectMark[]): RectMark[] {
   return lines
     .map(line => ({...line, ...printablePart(page, line)}))
     .filter(line => line.widthMm > 0 && line.heightMm > 0);
-}
-
-/** The part of a cell that may hold ink. */
-export function cellInkBox(layout: SheetLayout, cell: number): Box {
-  return printablePart(layout, cellBox(layout, cell));
 }

@@ -1,5 +1,5 @@
-export const MIN_ADDRESS_WIDTH_MM = 50;
-export const MIN_ADDRESS_HEIGHT_MM = 30;
+const MIN_ADDRESS_WIDTH_MM = 50;
+const MIN_ADDRESS_HEIGHT_MM = 30;
 
 /** Too small for an address, a From line or a logo: it holds item rows only. */
 export function isStickerSized(widthMm: number, heightMm: number): boolean {

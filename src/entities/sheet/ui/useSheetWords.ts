@@ -22,7 +22,7 @@ function size(t: TFunction, widthMm: number, heightMm: number): string {
   });
 }
 
-function paperOf(t: TFunction, {paper, pageWmm, pageHmm}: Sheet): string {
+function paperName(t: TFunction, {paper, pageWmm, pageHmm}: Sheet): string {
   return t(`sheets.paper.${paper}`, {size: size(t, pageWmm, pageHmm)});
 }
 
@@ -32,7 +32,7 @@ function nameOf(t: TFunction, sheet: Sheet): string {
     return sheet.name;
   }
   if (labels === 1) {
-    return t('sheets.wholePage', {paper: paperOf(t, sheet)});
+    return t('sheets.wholePage', {paper: paperName(t, sheet)});
   }
   const name = t('sheets.perSheet', {labels});
   return isOtherMake(sheet) ? `${name} (${sheet.matches.join(', ')})` : name;
@@ -43,9 +43,9 @@ export function useSheetWords(): SheetWords {
   return useMemo(
     () => ({
       name: sheet => nameOf(t, sheet),
-      paper: sheet => paperOf(t, sheet),
+      paper: sheet => paperName(t, sheet),
       sizeLine: sheet =>
-        `${paperOf(t, sheet)} · ${size(t, sheet.labelWmm, sheet.labelHmm)}`,
+        `${paperName(t, sheet)} · ${size(t, sheet.labelWmm, sheet.labelHmm)}`,
     }),
     [t],
   );

@@ -1,9 +1,11 @@
 import {v4 as uuid} from 'uuid';
 import {useAddressBook} from '@/entities/address-book/model/useAddressBook';
 import {useColumnMappings} from '@/entities/column-mapping/model/useColumnMappings';
+import {addressesOf} from '@/entities/label/model/describeLabel';
+import {queuedTest} from '@/entities/queue/model/queueRow';
 import {useQueue} from '@/entities/queue/model/useQueue';
 import {useSave} from '@/shared/storage/useSave';
-import {addressesOf, countRepeats, type ImportOutcome} from './importOutcome';
+import type {ImportOutcome} from './importOutcome';
 import type {ImportPlan} from './importStep';
 import type {ReadOrders} from './orders/readOrders';
 
@@ -20,11 +22,11 @@ export function useSaveImport(): SaveImport {
   const save = useSave();
 
   return async ({labels, failures}, {tab, mapping, saveToBook}) => {
-    const queued = queue.store.getState().map(row => row.label);
+    const isQueued = queuedTest(queue.store.getState());
     const outcome: ImportOutcome = {
       addedRowIds: [],
       failures: failures.map(failed => ({...failed, rowId: uuid()})),
-      repeats: countRepeats(labels, queued),
+      repeats: addressesOf(labels).filter(isQueued).length,
       savedToBook: saveToBook,
     };
     const isSaved = await save(() => {

@@ -1,4 +1,4 @@
-export const MAX_UNDO_STEPS = 50;
+const MAX_UNDO_STEPS = 50;
 /** A longer gap between keys starts a new step. */
 const BURST_GAP_MS = 1000;
 /** One key can give several letters, as "क्ष" does. More is a paste or a cut. */

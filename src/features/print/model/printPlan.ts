@@ -11,7 +11,7 @@ import {
   drawPrinterLabel,
   takesAddresses,
 } from '@/entities/printer/model/printerLabel';
-import type {QueueRow} from '@/entities/queue/model/queueRow';
+import {copiesToPrint, type QueueRow} from '@/entities/queue/model/queueRow';
 import {cellCount} from '@/entities/sheet/model/cells';
 import {nextFreeCell} from '@/entities/sheet/model/placement';
 import {isStickerSized} from '@/entities/sheet/model/stickerSize';
@@ -54,7 +54,7 @@ export function planPrint(stock: Stock, rows: readonly QueueRow[]): PrintPlan {
     ? rows.filter(row => row.label.kind === 'item')
     : rows;
   const labelRows = fitting.flatMap(row =>
-    Array<QueueRow>(row.copies).fill(row),
+    Array<QueueRow>(copiesToPrint(row)).fill(row),
   );
   return {
     ...stock,

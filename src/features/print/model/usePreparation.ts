@@ -1,5 +1,5 @@
 import {useEffect, useRef, useState} from 'react';
-import {useIsFocused} from '@react-navigation/native';
+import {useIsFocused, useNavigation} from '@react-navigation/native';
 import dayjs from 'dayjs';
 import type {Label} from '@/entities/label/model/label';
 import type {LabelKit} from '@/entities/label/model/labelKit';
@@ -34,6 +34,7 @@ export interface Preparation {
 
 /** The slow work before a print, which shows progress and can be cancelled. */
 export function usePreparation(): Preparation {
+  const navigation = useNavigation();
   const isFocused = useIsFocused();
   const [progress, setProgress] = useState<Progress | null>(null);
   const running = useRef<AbortController>(null);
@@ -56,7 +57,7 @@ export function usePreparation(): Preparation {
     const result = await work(stopper.signal, report).finally(() =>
       setProgress(null),
     );
-    return stopper.signal.aborted ? null : result;
+    return stopper.signal.aborted || !navigation.isFocused() ? null : result;
   }
 
   function check(plan: PrintPlan, kit: LabelKit): Promise<Concern[] | null> {

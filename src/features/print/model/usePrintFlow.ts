@@ -20,7 +20,6 @@ import {
   type PrinterPlan,
   type PrintPlan,
 } from './printPlan';
-import {useFinishPrint} from './useFinishPrint';
 import {usePreparation, type Preparation} from './usePreparation';
 import {useRecordPrinted} from './useRecordPrinted';
 
@@ -45,6 +44,7 @@ interface PrintFlow extends Pick<Preparation, 'progress' | 'cancel'> {
 export function usePrintFlow(
   plan: PrintPlan,
   onPartPrinted: (rowIds: string[]) => void,
+  onAllPrinted: () => Promise<void>,
 ): PrintFlow {
   const {t} = useTranslation();
   const {printDialog, filePicker} = useDevice();
@@ -54,9 +54,10 @@ export function usePrintFlow(
   const {progress, cancel, check, buildPdf} = usePreparation();
   const bluetooth = useBluetoothJob();
   const recordPrinted = useRecordPrinted();
-  const finish = useFinishPrint();
-  const [concernsQuestion, askToGoOn] = useQuestion<Concern[], boolean>();
-  const [outcomeQuestion, askOutcome] = useQuestion<SentPart, Outcome>();
+  const [concernsQuestion, askToGoOn] = useQuestion<Concern[], boolean>(false);
+  const [outcomeQuestion, askOutcome] = useQuestion<SentPart, Outcome>(
+    'not-printed',
+  );
 
   const isRunning = useRef(false);
 
@@ -71,13 +72,16 @@ export function usePrintFlow(
       number,
       total,
     });
-    const finishedIds =
-      outcome !== 'not-printed' && (await recordPrinted(plan, range));
-    if (!finishedIds) {
+    if (outcome === 'not-printed') {
       return false;
     }
+    const finishedIds = await recordPrinted(plan, range);
+    if (!finishedIds) {
+      // The save failed. Asking again spares the seller from printing again.
+      return settle(range, number, total);
+    }
     if (range.end === plan.labels.length) {
-      await finish(plan);
+      await onAllPrinted();
     } else {
       onPartPrinted(finishedIds);
     }

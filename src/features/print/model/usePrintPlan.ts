@@ -31,7 +31,9 @@ export function usePrintPlan(rowIds: string[]): PlanChoices {
   const [chosen, setChosen] = useState<{sheet: Sheet; cell: number} | null>(
     null,
   );
-  const start = chosen?.sheet === sheet ? chosen.cell : nextCell;
+  // Cut lines mean plain paper, so the part-used label sheet is not in the printer.
+  const firstFree = cutLines ? 1 : nextCell;
+  const start = chosen?.sheet === sheet ? chosen.cell : firstFree;
 
   const plan = useMemo(() => {
     const stock: Stock = printer

@@ -44,24 +44,17 @@ export function useRecordPrinted(): (
 
     const isSaved = await save(() => {
       queue.markPrinted(finishedIds);
-      // A row that runs over two sheets waits with the copies that it still needs.
-      for (const [row] of printed.filter(
-        ([row, copies]) => copies < row.copies,
-      )) {
-        queue.setCopies([row.id], copiesLeft.get(row) ?? row.copies);
-      }
+      queue.markWaiting(
+        new Map([...copiesLeft].map(([{id}, copies]) => [id, copies])),
+      );
       history.record(
         printed.map(([{label}, copies]) => ({label, copies})),
         plan.kind === 'sheet' ? sheetWords.name(plan.sheet) : plan.printer.name,
       );
-      if (plan.kind === 'sheet') {
-        // Plain paper is cut up after printing, so it cannot go in again.
-        sheets.setNextCell(
-          plan.sheet.id,
-          plan.cutLines ? 1 : partOfJob(plan, rest).start,
-        );
-      } else {
+      if (plan.kind === 'printer') {
         printers.save(plan.printer);
+      } else if (!plan.cutLines) {
+        sheets.setNextCell(plan.sheet.id, partOfJob(plan, rest).start);
       }
     });
     return isSaved ? finishedIds : null;

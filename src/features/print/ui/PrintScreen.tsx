@@ -1,14 +1,17 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {BluetoothJobPanel} from '@/entities/printer/ui/BluetoothJobPanel';
 import {groupDigits} from '@/shared/lib/format';
 import type {ScreenProps} from '@/shared/navigation/screenProps';
+import {GAP} from '@/shared/theme/metrics';
 import {Button} from '@/shared/ui/Button';
 import {EmptyState} from '@/shared/ui/EmptyState';
 import {Notice} from '@/shared/ui/Notice';
 import {Screen} from '@/shared/ui/Screen';
 import type {HeaderAction} from '@/shared/ui/ScreenHeader';
 import {MAX_LABELS_PER_PRINT} from '../model/printPlan';
+import {useFinishPrint} from '../model/useFinishPrint';
 import {usePrintFlow} from '../model/usePrintFlow';
 import {usePrintPlan} from '../model/usePrintPlan';
 import {ConcernsPanel} from './ConcernsPanel';
@@ -23,7 +26,8 @@ import {ZoomPanel} from './ZoomPanel';
 export function PrintScreen({route}: ScreenProps<'Print'>): ReactNode {
   const {t} = useTranslation();
   const {plan, setStart, moveOnFrom} = usePrintPlan(route.params.rowIds);
-  const flow = usePrintFlow(plan, moveOnFrom);
+  const finish = useFinishPrint(route.params.rowIds);
+  const flow = usePrintFlow(plan, moveOnFrom, finish);
   const [zoomedIndex, setZoomedIndex] = useState<number | null>(null);
   const count = plan.labels.length;
   const isTooLong = count > MAX_LABELS_PER_PRINT;
@@ -63,40 +67,42 @@ export function PrintScreen({route}: ScreenProps<'Print'>): ReactNode {
           />
         )
       }>
-      <StockCard plan={plan} />
-      {plan.rejected > 0 && (
-        <Notice
-          tone="danger"
-          text={t('print.rejected', {count: plan.rejected})}
-        />
-      )}
-      {isTooLong && (
-        <Notice
-          tone="danger"
-          text={t('print.tooLong', {max: groupDigits(MAX_LABELS_PER_PRINT)})}
-        />
-      )}
-      {count === 0 && (
-        <EmptyState
-          icon="printer-off-outline"
-          title={t('print.emptyTitle')}
-          text={t('print.emptyText')}
-        />
-      )}
-      {count > 0 && (
-        <>
-          {plan.kind === 'sheet' ? (
-            <SheetPreview
-              plan={plan}
-              onStartAt={setStart}
-              onZoom={setZoomedIndex}
-            />
-          ) : (
-            <StripPreview plan={plan} onZoom={setZoomedIndex} />
-          )}
-          <PrintOptions plan={plan} />
-        </>
-      )}
+      <View style={[styles.choices, flow.progress && styles.locked]}>
+        <StockCard plan={plan} />
+        {plan.rejected > 0 && (
+          <Notice
+            tone="danger"
+            text={t('print.rejected', {count: plan.rejected})}
+          />
+        )}
+        {isTooLong && (
+          <Notice
+            tone="danger"
+            text={t('print.tooLong', {max: groupDigits(MAX_LABELS_PER_PRINT)})}
+          />
+        )}
+        {count === 0 && (
+          <EmptyState
+            icon="printer-off-outline"
+            title={t('print.emptyTitle')}
+            text={t('print.emptyText')}
+          />
+        )}
+        {count > 0 && (
+          <>
+            {plan.kind === 'sheet' ? (
+              <SheetPreview
+                plan={plan}
+                onStartAt={setStart}
+                onZoom={setZoomedIndex}
+              />
+            ) : (
+              <StripPreview plan={plan} onZoom={setZoomedIndex} />
+            )}
+            <PrintOptions plan={plan} />
+          </>
+        )}
+      </View>
       <ZoomPanel plan={plan} index={zoomedIndex} onChange={setZoomedIndex} />
       <ConcernsPanel question={flow.concernsQuestion} />
       <BluetoothJobPanel step={flow.bluetoothStep} />
@@ -104,3 +110,9 @@ export function PrintScreen({route}: ScreenProps<'Print'>): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  choices: {flexGrow: 1, gap: GAP},
+  // A change now would show in the preview but miss the job under way.
+  locked: {pointerEvents: 'none', opacity: 0.6},
+});

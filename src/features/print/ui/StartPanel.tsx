@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import {ScrollView} from 'react-native-gesture-handler';
 import {useColors} from '@/shared/theme/ColorsProvider';
 import {MIN_TOUCH} from '@/shared/theme/metrics';
 import {BottomPanel} from '@/shared/ui/BottomPanel';

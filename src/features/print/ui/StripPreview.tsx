@@ -28,7 +28,7 @@ const MAX_DP_PER_MM = 3.8;
 /** The backing that shows on each side of a roll's labels. */
 const ROLL_BACKING_MM = 2;
 
-function paperOf({kind, roll}: Printer): {
+function stripSizeOf({kind, roll}: Printer): {
   paperMm: number;
   printedMm: number;
   gapMm: number;
@@ -55,7 +55,7 @@ export function StripPreview({
   const stretchIndex = Math.min(turnedTo, stretchCount - 1);
   const first = stretchIndex * LABELS_IN_VIEW;
   const shown = labels.slice(first, first + LABELS_IN_VIEW);
-  const {paperMm, printedMm, gapMm} = paperOf(printer);
+  const {paperMm, printedMm, gapMm} = stripSizeOf(printer);
   const dpPerMm = Math.min(MAX_DP_PER_MM, roomDp / paperMm);
   const isRoll = printer.kind === 'labelRoll';
 

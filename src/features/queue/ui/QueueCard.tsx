@@ -2,7 +2,7 @@ import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {labelTitle} from '@/entities/label/model/describeLabel';
 import {LabelRow} from '@/entities/label/ui/LabelRow';
-import type {QueueRow} from '@/entities/queue/model/queueRow';
+import {copiesToPrint, type QueueRow} from '@/entities/queue/model/queueRow';
 import {useEditRows} from '@/entities/queue/model/useEditRows';
 import {useColors} from '@/shared/theme/ColorsProvider';
 import {Card} from '@/shared/ui/Card';
@@ -31,7 +31,7 @@ export const QueueCard = memo(function QueueCard({
   const deleteRows = useDeleteRows();
   const shown = {
     label: row.label,
-    copies: row.copies,
+    copies: copiesToPrint(row),
     printed: row.printedAt !== undefined,
   };
 

@@ -9,6 +9,7 @@ import {GAP} from '@/shared/theme/metrics';
 import {Button} from '@/shared/ui/Button';
 import {CountStepper} from '@/shared/ui/CountStepper';
 import {Notice} from '@/shared/ui/Notice';
+import {Text} from '@/shared/ui/Text';
 import type {Selection} from '../model/useSelection';
 
 /** What can be done with the chosen rows. */
@@ -29,12 +30,18 @@ export function SelectionFooter({
   }
   return (
     <>
-      <CountStepper
-        label={t('queue.copies')}
-        value={rows[0].copies}
-        limits={COPIES}
-        onChange={copies => save(() => queue.setCopies(rowIds, copies))}
-      />
+      {new Set(rows.map(row => row.copies)).size > 1 ? (
+        <Text variant="caption" color="muted" centered>
+          {t('queue.mixedCopies')}
+        </Text>
+      ) : (
+        <CountStepper
+          label={t('queue.copies')}
+          value={rows[0].copies}
+          limits={COPIES}
+          onChange={copies => save(() => queue.setCopies(rowIds, copies))}
+        />
+      )}
       <View style={styles.buttons}>
         <Button
           kind="soft"

@@ -16,6 +16,7 @@ import {
 import {formatRupees} from '@/shared/lib/format';
 import {textRule} from '@/shared/lib/formRules';
 import {isWithin, toAsciiDigits} from '@/shared/lib/numbers';
+import type {Subject} from './useReviewSubject';
 
 export const PAYMENT_CHOICES = ['none', 'prepaid', 'cod'] as const;
 
@@ -46,7 +47,9 @@ export function parcelRules(t: TFunction): yup.ObjectSchema<ParcelValues> {
     .test(
       'rupees',
       t('review.amountError', {max: formatRupees(MAX_COD_RUPEES)}),
-      text => isWithin(parseRupees(text), {min: 1, max: MAX_COD_RUPEES}),
+      text =>
+        text === '' ||
+        isWithin(parseRupees(text), {min: 1, max: MAX_COD_RUPEES}),
     );
   return yup.object({
     payment: yup.string().oneOf(PAYMENT_CHOICES).defined(),
@@ -61,24 +64,25 @@ export function parcelRules(t: TFunction): yup.ObjectSchema<ParcelValues> {
   });
 }
 
-export function parcelValuesOf(
-  label: AddressLabel | undefined,
+export function parcelValuesOf({
+  label,
+  sharedLocation,
   copies = 1,
-): ParcelValues {
+}: Subject): ParcelValues {
   const payment = label?.payment;
   return {
     payment: payment?.kind ?? 'none',
     amount: payment?.kind === 'cod' ? String(payment.rupees ?? '') : '',
     orderRef: label?.orderRef ?? '',
     note: label?.note ?? '',
-    location: locationText(locationOf(label?.snapshot ?? {})),
+    location: locationText(sharedLocation ?? locationOf(label?.snapshot ?? {})),
     copies,
   };
 }
 
 function paymentOf({payment, amount}: ParcelValues): Payment | undefined {
   if (payment === 'cod') {
-    return {kind: 'cod', rupees: parseRupees(amount)};
+    return {kind: 'cod', rupees: amount === '' ? null : parseRupees(amount)};
   }
   return payment === 'prepaid' ? {kind: 'prepaid'} : undefined;
 }

@@ -2,12 +2,11 @@ import {useState} from 'react';
 import {yupResolver} from '@hookform/resolvers/yup';
 import {useForm, type UseFormReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {useAddressBook} from '@/entities/address-book/model/useAddressBook';
 import {
   useAddressEditor,
   type AddressEditor,
 } from '@/entities/address/model/draft/useAddressEditor';
-import {isInQueue} from '@/entities/queue/model/queueRow';
+import {queuedTest} from '@/entities/queue/model/queueRow';
 import {useQueue} from '@/entities/queue/model/useQueue';
 import {useSave} from '@/shared/storage/useSave';
 import {
@@ -32,15 +31,14 @@ interface ReviewForm {
 export function useReviewForm(subject: Subject): ReviewForm {
   const {t} = useTranslation();
   const queue = useQueue();
-  const book = useAddressBook();
   const save = useSave();
   const {label, goesTo} = subject;
-  const [rowsAtStart] = useState(queue.store.getState);
+  const [isQueued] = useState(() => queuedTest(queue.store.getState()));
   const editor = useAddressEditor(label?.snapshot, label?.message);
   const bookChoice = useBookChoice(subject, editor.address);
   const parcel = useForm({
     // A location that is shared while this row is open joins the form.
-    values: parcelValuesOf(label, subject.copies),
+    values: parcelValuesOf(subject),
     resetOptions: {keepDirtyValues: true},
     resolver: yupResolver(parcelRules(t)),
     mode: 'onTouched',
@@ -49,7 +47,7 @@ export function useReviewForm(subject: Subject): ReviewForm {
   function store(values: ParcelValues): void {
     const edited = {...label, ...labelOf(editor.address, values)};
     if (bookChoice.isOn) {
-      edited.addressId = book.save(edited.snapshot, bookChoice.entryId);
+      edited.addressId = bookChoice.saveEntry(edited.snapshot);
     }
     const row = {id: subject.rowId, label: edited, copies: values.copies};
     if (goesTo === 'new-row') {
@@ -74,7 +72,7 @@ export function useReviewForm(subject: Subject): ReviewForm {
     editor,
     parcel,
     bookChoice,
-    isRepeat: goesTo === 'new-row' && isInQueue(rowsAtStart, editor.address),
+    isRepeat: goesTo === 'new-row' && isQueued(editor.address),
     hasEdits:
       Object.keys(parcel.formState.dirtyFields).length > 0 || editor.hasEdits,
     submit,

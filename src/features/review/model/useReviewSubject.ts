@@ -1,6 +1,9 @@
 import {labelOfEntry} from '@/entities/address-book/model/labelOfEntry';
 import {useBookEntries} from '@/entities/address-book/model/useAddressBook';
-import {BLANK_ADDRESS_TEXT} from '@/entities/address/model/address';
+import {
+  BLANK_ADDRESS_TEXT,
+  type GeoPoint,
+} from '@/entities/address/model/address';
 import {checkAddress} from '@/entities/address/model/checkAddress';
 import type {PinDirectory} from '@/entities/address/model/pinDirectory';
 import {usePinDirectory} from '@/entities/address/model/pinDirectoryContext';
@@ -19,6 +22,8 @@ export interface Subject {
   rowId?: string;
   copies?: number;
   saveToBook?: boolean;
+  /** A location that was shared while this address was open. */
+  sharedLocation?: GeoPoint;
 }
 
 export function countSubjects(params: ReviewParams): number {

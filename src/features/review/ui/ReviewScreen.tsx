@@ -1,6 +1,7 @@
 import {useState, type ReactNode} from 'react';
 import type {ScreenProps} from '@/shared/navigation/screenProps';
 import {useStackNavigation} from '@/shared/navigation/useStackNavigation';
+import {useThisScreen} from '@/shared/navigation/useThisScreen';
 import {countSubjects, useReviewSubject} from '../model/useReviewSubject';
 import {ReviewStep} from './ReviewStep';
 
@@ -9,18 +10,22 @@ export function ReviewScreen({
   route: {params},
 }: ScreenProps<'Review'>): ReactNode {
   const navigation = useStackNavigation();
+  const thisScreen = useThisScreen();
   const [position, setPosition] = useState(0);
   const subject = useReviewSubject(params, position);
 
   return (
     <ReviewStep
       key={position}
-      subject={subject}
+      subject={{...subject, sharedLocation: params.sharedLocation}}
       number={position + 1}
       total={countSubjects(params)}
-      onNext={() => setPosition(position + 1)}
+      onNext={() => {
+        navigation.setParams({sharedLocation: undefined});
+        setPosition(position + 1);
+      }}
       // Messages come from the Paste screen, which has then done its job too.
-      onFinish={() => navigation.pop(params.of === 'messages' ? 2 : 1)}
+      onFinish={() => thisScreen.close(params.of === 'messages' ? 2 : 1)}
     />
   );
 }

@@ -1,6 +1,7 @@
 import {useEffect, useRef, useState} from 'react';
 import {useDevice} from '@/shared/device/device';
 import {useStackNavigation} from '@/shared/navigation/useStackNavigation';
+import {useThisScreen} from '@/shared/navigation/useThisScreen';
 import {withoutChatScreen} from './withoutChatScreen';
 
 interface Scan {
@@ -12,6 +13,7 @@ interface Scan {
 /** However it goes, the seller lands on Paste and the picture is deleted. */
 export function useScan(): Scan {
   const navigation = useStackNavigation();
+  const thisScreen = useThisScreen();
   const {photos, textRecognizer} = useDevice();
   const [isReading, setReading] = useState(false);
   const isOpen = useRef(true);
@@ -33,7 +35,7 @@ export function useScan(): Scan {
 
   function showInPaste(params: ReactNavigation.RootParamList['Paste']): void {
     if (isOpen.current) {
-      navigation.replace('Paste', params);
+      thisScreen.replaceWith('Paste', params);
     }
   }
 

@@ -59,9 +59,10 @@ export function withoutChatScreen(text: string): string {
     .filter(Boolean);
   const isScreenshot =
     isStatusBar(lines[0] ?? '') ||
-    lines.some(line =>
-      matchesAny(line, [TIME_ALONE, TIME_WITH_TICKS, PRESENCE, MESSAGE_BOX]),
-    );
+    lines.slice(-2).some(line => MESSAGE_BOX.test(line)) ||
+    lines.some(line => matchesAny(line, [TIME_ALONE, TIME_WITH_TICKS])) ||
+    lines.filter(line => matchesAny(line, [PRESENCE, DAY, TIME_AT_END]))
+      .length > 1;
   if (!isScreenshot) {
     return lines.join('\n');
   }

@@ -3,9 +3,13 @@ import {useTranslation} from 'react-i18next';
 import {
   ADDRESS_FIELDS,
   BLANK_ADDRESS_TEXT,
+  type Address,
+  type AddressText,
 } from '@/entities/address/model/address';
-import {cleanField} from '@/entities/address/model/cleanText';
+import {checkAddress} from '@/entities/address/model/checkAddress';
 import {useAddressEditor} from '@/entities/address/model/draft/useAddressEditor';
+import type {PinDirectory} from '@/entities/address/model/pinDirectory';
+import {usePinDirectory} from '@/entities/address/model/pinDirectoryContext';
 import {AddressFields} from '@/entities/address/ui/AddressFields';
 import {
   useLabelOptions,
@@ -16,23 +20,33 @@ import {useLeaveGuard} from '@/shared/navigation/useLeaveGuard';
 import {Button} from '@/shared/ui/Button';
 import {Screen} from '@/shared/ui/Screen';
 import {Text} from '@/shared/ui/Text';
+import {useToast} from '@/shared/ui/ToastProvider';
 import {LogoPicker} from './LogoPicker';
+
+/** A shop may well have a landline, or leave a field out. */
+function withItsDoubts(from: AddressText, pins: PinDirectory): Address {
+  const {doubts} = checkAddress(from, pins);
+  return {
+    ...from,
+    doubts: doubts.filter(
+      ({reason}) => reason !== 'missing' && reason !== 'not-mobile',
+    ),
+  };
+}
 
 export function FromAddressScreen(): ReactNode {
   const {t} = useTranslation();
   const saveSettings = useSaveSettings();
   const saved = useLabelOptions();
+  const pins = usePinDirectory();
+  const toast = useToast();
   const editor = useAddressEditor(
-    saved.from ? {...saved.from, doubts: []} : undefined,
+    saved.from ? withItsDoubts(saved.from, pins) : undefined,
   );
   const [logo, setLogo] = useState(saved.logo);
   const leave = useLeaveGuard(editor.hasEdits || logo !== saved.logo);
 
-  // The shop's own address has no badge to carry a doubt, so its PIN is kept as typed.
-  const {doubts, ...written} = {
-    ...editor.address,
-    pin: editor.address.pin || cleanField(editor.fields.pin),
-  };
+  const {doubts, ...written} = editor.address;
   const from = ADDRESS_FIELDS.some(field => written[field] !== '')
     ? written
     : null;
@@ -44,7 +58,11 @@ export function FromAddressScreen(): ReactNode {
   };
 
   async function submit(): Promise<void> {
-    if (
+    const malformed = doubts.find(doubt => doubt.reason === 'malformed');
+    if (malformed) {
+      // No badge would show it later, and it would print on every label.
+      toast(t(`label.check.${malformed.field}`), 'error');
+    } else if (
       (from === null || editor.validate()) &&
       (await saveSettings({from, logo}))
     ) {

@@ -3,19 +3,16 @@ import {useTranslation} from 'react-i18next';
 import {FlatList} from 'react-native';
 import {locationText} from '@/entities/address/model/draft/locationText';
 import {findLocation} from '@/entities/address/model/findLocation';
-import {labelTitle} from '@/entities/label/model/describeLabel';
-import type {AddressLabel} from '@/entities/label/model/label';
 import {LabelRow} from '@/entities/label/ui/LabelRow';
-import {useQueue, useQueueRows} from '@/entities/queue/model/useQueue';
 import type {ScreenProps} from '@/shared/navigation/screenProps';
 import {useStackNavigation} from '@/shared/navigation/useStackNavigation';
-import {useSave} from '@/shared/storage/useSave';
 import {Button} from '@/shared/ui/Button';
 import {Card} from '@/shared/ui/Card';
 import {EmptyState} from '@/shared/ui/EmptyState';
+import {ListRow} from '@/shared/ui/ListRow';
 import {Notice} from '@/shared/ui/Notice';
 import {Screen, screenContent} from '@/shared/ui/Screen';
-import {useToast} from '@/shared/ui/ToastProvider';
+import {useAttachLocation} from '../model/useAttachLocation';
 
 /** A location that was shared on its own, and the addresses that it could belong to. */
 export function AttachLocationScreen({
@@ -23,13 +20,8 @@ export function AttachLocationScreen({
 }: ScreenProps<'AttachLocation'>): ReactNode {
   const {t} = useTranslation();
   const navigation = useStackNavigation();
-  const queue = useQueue();
-  const save = useSave();
-  const toast = useToast();
+  const {rows, attachToRow, attachToReview} = useAttachLocation();
   const location = findLocation(route.params.text);
-  const newestFirst = useQueueRows()
-    .flatMap(({id, label}) => (label.kind === 'address' ? {id, label} : []))
-    .reverse();
 
   if (location.kind !== 'found') {
     return (
@@ -49,7 +41,7 @@ export function AttachLocationScreen({
       </Screen>
     );
   }
-  if (newestFirst.length === 0) {
+  if (rows.length === 0 && !attachToReview) {
     return (
       <Screen
         title={t('share.title')}
@@ -68,17 +60,15 @@ export function AttachLocationScreen({
     );
   }
   const {point} = location;
-
-  async function attach(id: string, label: AddressLabel): Promise<void> {
-    if (
-      await save(() =>
-        queue.edit(id, {...label, snapshot: {...label.snapshot, ...point}}),
-      )
-    ) {
-      toast(t('share.attached', {name: labelTitle(label)}));
-      navigation.goBack();
-    }
-  }
+  const openAddress = attachToReview && (
+    <Card flush>
+      <ListRow
+        icon="pencil-outline"
+        title={t('share.openAddress')}
+        onPress={() => attachToReview(point)}
+      />
+    </Card>
+  );
 
   return (
     <Screen
@@ -91,11 +81,15 @@ export function AttachLocationScreen({
         />
       }>
       <FlatList
-        data={newestFirst}
+        data={rows}
         contentContainerStyle={screenContent}
-        renderItem={({item: {id, label}}) => (
+        ListHeaderComponent={openAddress ?? undefined}
+        renderItem={({item}) => (
           <Card flush>
-            <LabelRow label={label} onPress={() => attach(id, label)} />
+            <LabelRow
+              label={item.label}
+              onPress={() => attachToRow(item, point)}
+            />
           </Card>
         )}
       />

@@ -1,3 +1,4 @@
+import {joinFilled} from '@/shared/lib/format';
 import {searchable} from '@/shared/lib/search';
 import type {Address, AddressText, Doubt, DoubtField} from '../address';
 import {checkAddress} from '../checkAddress';
@@ -20,21 +21,31 @@ export interface AddressDraft {
 
 const PLACE_FIELDS: PlaceField[] = ['city', 'state'];
 const LINE_FIELDS = ['line1', 'line2'] as const;
-const STRAY_COMMAS = /^[, ]+|, *(?=,|$)/g;
 
-function placeMissingFrom(message: string, address: Address): PlaceField[] {
+/** Those that are the directory's own words, and that the message does not give without it. */
+function placeFromDirectory(
+  address: Address,
+  message: string,
+  pins: PinDirectory,
+): PlaceField[] {
   const unaided = splitAddress(message, {find: () => undefined});
+  const fromPin = checkAddress({...address, city: '', state: ''}, pins);
   return PLACE_FIELDS.filter(
     field =>
+      address[field] === fromPin[field] &&
       unaided.kind === 'address' &&
       unaided.address[field] === '' &&
       !searchable(message).includes(searchable(address[field])),
   );
 }
 
-export function startDraft(original: Address, message = ''): AddressDraft {
+export function startDraft(
+  original: Address,
+  pins: PinDirectory,
+  message = '',
+): AddressDraft {
   const {doubts, lat, lng, ...fields} = original;
-  const filledByPin = placeMissingFrom(message, original);
+  const filledByPin = placeFromDirectory(original, message, pins);
   return {original, fields, edited: [], filledByPin, confirmed: []};
 }
 
@@ -77,11 +88,11 @@ export function withCandidate(
   pins: PinDirectory,
 ): AddressDraft {
   const fields = {...draft.fields};
-  const line = LINE_FIELDS.find(each => fields[each].includes(candidate));
-  if (field === 'name' && line) {
-    fields[line] = fields[line]
-      .replace(candidate, () => fields.name)
-      .replace(STRAY_COMMAS, '');
+  for (const line of field === 'name' ? LINE_FIELDS : []) {
+    const parts = fields[line]
+      .split(', ')
+      .map(part => (part === candidate ? fields.name : part));
+    fields[line] = joinFilled(parts, ', ');
   }
   return withField({...draft, fields}, field, candidate, pins);
 }

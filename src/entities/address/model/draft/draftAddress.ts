@@ -29,6 +29,22 @@ function standingDoubt(
   return checkedNow ?? (isSettled ? undefined : kept);
 }
 
+/** The city is still that of the PIN that was replaced, and the new PIN lies elsewhere. */
+function townLeftBehind(
+  original: Address,
+  {city, pin}: Address,
+  pins: PinDirectory,
+): Doubt[] {
+  const record = pins.find(pin);
+  const isLeftBehind =
+    city === pins.find(original.pin)?.place &&
+    record &&
+    ![record.place, record.district].includes(city);
+  return isLeftBehind
+    ? [{field: 'pin', reason: 'other-town', candidates: [pin]}]
+    : [];
+}
+
 function isConfirmed(
   {confirmed, fields}: AddressDraft,
   {field, reason}: Doubt,
@@ -46,6 +62,7 @@ export function draftAddress(draft: AddressDraft, pins: PinDirectory): Address {
   const {original, fields, edited} = draft;
   const before = checkAddress(original, pins);
   const now = checkAddress(fields, pins);
+  now.doubts.push(...townLeftBehind(original, now, pins));
   const doubts = DOUBT_FIELDS.flatMap(field => {
     const doubt = edited.includes(field)
       ? doubtIn(now, field)

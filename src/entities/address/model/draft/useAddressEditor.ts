@@ -61,7 +61,11 @@ export function useAddressEditor(
 ): AddressEditor {
   const pins = usePinDirectory();
   const [draft, setDraft] = useState(() =>
-    startDraft(original ?? checkAddress(BLANK_ADDRESS_TEXT, pins), message),
+    startDraft(
+      original ?? checkAddress(BLANK_ADDRESS_TEXT, pins),
+      pins,
+      message,
+    ),
   );
   const [isValidated, setValidated] = useState(false);
   const address = useMemo(() => draftAddress(draft, pins), [draft, pins]);
