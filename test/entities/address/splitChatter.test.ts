@@ -87,3 +87,10 @@ it('leaves out the seller’s name at the start of a request', () => {
     RAVI,
   );
 });
+
+it.each(['F-3, Best Choice, Kothrud', '12/4, Perfect Picture, Kothrud'])(
+  'keeps the everyday words of %j',
+  street => {
+    expect(linesOf(addressWith({street}))).toBe(street);
+  },
+);

@@ -15,7 +15,7 @@ export const LABELS = [
   [
     'pin',
     `pin, pincode, pincod, pinno, pinkod, picode, zip, zipcode, postcode, post code, postal code
-    pinecode, pinkode, pencode, pen code, pine code, p code, pcode, postal pin
+    p i n, pinecode, pinkode, pencode, pen code, pine code, p code, pcode, postal pin
     area code, area pin, area pincode, city pin, पिन, पिनकोड, பின், పిన్, ಪಿನ್, പിൻ, પિન, ਪਿੰਨ, পিন`,
   ],
   [

@@ -1,5 +1,16 @@
-import {lastOf, pinPosition, type Message, type Run} from '../message';
-import {freePhrases, looksLikeAddress, namesStreet} from '../phrases';
+import {
+  endsLine,
+  lastOf,
+  pinPosition,
+  type Message,
+  type Run,
+} from '../message';
+import {
+  freePhrases,
+  isHouseNumber,
+  looksLikeAddress,
+  namesStreet,
+} from '../phrases';
 
 /** From the first word that is plainly address to the last. */
 export interface Body {
@@ -9,12 +20,19 @@ export interface Body {
   pin: number;
 }
 
+/** "F-3" opens an address, even where the building after it has an everyday name. */
+function isPlainlyAddress(phrase: Run): boolean {
+  const isDoor =
+    phrase.length > 1 && isHouseNumber(phrase) && !endsLine(lastOf(phrase));
+  return isDoor || looksLikeAddress(phrase);
+}
+
 /** Talk may start an address, but "the hostel closes at six" does not lengthen one. */
 export function bodyOf(message: Message, remains: Run[]): Body {
   const inTalk = new Set(remains.map(piece => piece[0]));
   const indexes = [
     ...freePhrases(message)
-      .filter(phrase => !inTalk.has(phrase[0]) && looksLikeAddress(phrase))
+      .filter(phrase => !inTalk.has(phrase[0]) && isPlainlyAddress(phrase))
       .flat(),
     ...message.words.filter(
       word => word.role === 'pin' && word.label !== 'pin',

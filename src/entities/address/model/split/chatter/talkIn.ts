@@ -4,6 +4,7 @@ import {
   isFree,
   lastOf,
   runsOf,
+  startsLine,
   wordAfter,
   wordBefore,
   wordsWhile,
@@ -11,7 +12,7 @@ import {
   type Run,
   type Word,
 } from '../message';
-import {endsPhrase, startsPhrase} from '../phrases';
+import {endsPhrase, LOWER_CASE, startsPhrase} from '../phrases';
 import {
   isAddressWord,
   isNumber,
@@ -109,8 +110,22 @@ function withoutStartOfPlace(message: Message, talk: Word[]): Word[] {
   return isOrdinary && next.some(isAddressWord) ? talk.slice(0, -1) : talk;
 }
 
+/** Capitalised words between a door number and the street name a building: "12, Best Choice, MG Road". */
+function isBuildingName(message: Message, phrase: Run): boolean {
+  const door = wordBefore(message, phrase);
+  const isBetween =
+    isFree(door) &&
+    isNumber(door) &&
+    !startsLine(phrase[0]) &&
+    isFree(wordAfter(message, phrase));
+  return isBetween && !phrase.some(word => LOWER_CASE.test(word.text));
+}
+
 /** The words of a phrase that are conversation: ordinary words around a word of plain talk. */
 export function talkIn(message: Message, phrase: Run): Word[] {
+  if (isBuildingName(message, phrase)) {
+    return [];
+  }
   markSetPhrases(message, phrase);
   markSecondSenses(phrase);
   return runsOf(phrase.filter(isSmallTalk))
