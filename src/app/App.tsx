@@ -7,6 +7,7 @@ import type {PinDirectory} from '@/entities/address/model/pinDirectory';
 import {PinDirectoryContext} from '@/entities/address/model/pinDirectoryContext';
 import {DeviceContext, type Device} from '@/shared/device/device';
 import {LIGHT_COLORS} from '@/shared/theme/colors';
+import {DoubleTapShield} from '@/shared/ui/DoubleTapShield';
 import {ParcelPicture} from '@/shared/ui/ParcelPicture';
 import {ToastProvider} from '@/shared/ui/ToastProvider';
 import {PreferencesProvider} from './providers/PreferencesProvider';
@@ -37,7 +38,9 @@ export function App({device, pins}: Props): ReactNode {
                 <StoresProvider stores={stores}>
                   <PreferencesProvider>
                     <ToastProvider>
-                      <Shell />
+                      <DoubleTapShield>
+                        <Shell />
+                      </DoubleTapShield>
                     </ToastProvider>
                   </PreferencesProvider>
                 </StoresProvider>

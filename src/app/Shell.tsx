@@ -1,6 +1,7 @@
 import {useEffect, type ReactNode} from 'react';
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {useHistory} from '@/entities/history/model/useHistory';
+import {ShareHold} from '@/shared/device/ShareHold';
 import {useSave} from '@/shared/storage/useSave';
 import {useColors} from '@/shared/theme/ColorsProvider';
 import {ConfirmProvider} from '@/shared/ui/ConfirmProvider';
@@ -31,7 +32,9 @@ export function Shell(): ReactNode {
       <PanelHost>
         <ConfirmProvider>
           <BehindPanels>
-            <FlowStack />
+            <ShareHold>
+              <FlowStack />
+            </ShareHold>
           </BehindPanels>
         </ConfirmProvider>
       </PanelHost>

@@ -106,3 +106,19 @@ it('runs no font, spreadsheet, QR or PDF code at start-up', async () => {
     [],
   );
 });
+
+it('does not let a double tap press the next screen’s button', async () => {
+  const {page, tap, copy, see} = await openPhone(browser, preview.url);
+  await copy(`${RAVI_MESSAGE}\n\n${SUNITA_MESSAGE}`);
+  await tap('Paste');
+  await tap('Paste what I copied');
+  await tap('Review them in turn');
+  await page.getByRole('button', {name: 'Add to queue'}).dblclick({delay: 120});
+  await see('Address 2 of 2');
+  await tap('Skip');
+
+  assert.match(
+    await page.getByRole('button', {name: /^Print/}).innerText(),
+    /Print 1 label/,
+  );
+});

@@ -8,8 +8,10 @@ import {useTranslation} from 'react-i18next';
 import {useConfirm} from '../ui/ConfirmProvider';
 import {useThisScreen} from './useThisScreen';
 
+type Words = Record<'title' | 'message' | 'cancelLabel', string>;
+
 /** Asks whether unsaved edits may be thrown away. */
-export function useConfirmDiscard(): () => Promise<boolean> {
+export function useConfirmDiscard(words?: Words): () => Promise<boolean> {
   const {t} = useTranslation();
   const confirm = useConfirm();
   return () =>
@@ -19,6 +21,7 @@ export function useConfirmDiscard(): () => Promise<boolean> {
       confirmLabel: t('common.discard'),
       cancelLabel: t('common.keepEditing'),
       destructive: true,
+      ...words,
     });
 }
 
@@ -26,10 +29,13 @@ export function useConfirmDiscard(): () => Promise<boolean> {
  * Asks before a screen with unsaved edits is left. Once they are saved, leave
  * through the returned function, which goes back unless told where to go.
  */
-export function useLeaveGuard(hasEdits: boolean): (go?: () => void) => void {
+export function useLeaveGuard(
+  hasEdits: boolean,
+  words?: Words,
+): (go?: () => void) => void {
   const navigation = useNavigation();
   const thisScreen = useThisScreen();
-  const confirmDiscard = useConfirmDiscard();
+  const confirmDiscard = useConfirmDiscard(words);
   const saved = useRef(false);
 
   async function leaveIfAllowed(action: NavigationAction): Promise<void> {

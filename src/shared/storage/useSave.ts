@@ -1,7 +1,7 @@
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {createRequiredContext} from '../lib/createRequiredContext';
-import {useToast} from '../ui/ToastProvider';
+import {useHideErrorToast, useToast} from '../ui/ToastProvider';
 import type {Database} from './database';
 
 export const [DatabaseContext, useDatabase] =
@@ -15,17 +15,19 @@ export function useSave(): (makeChanges: () => void) => Promise<boolean> {
   const {t} = useTranslation();
   const database = useDatabase();
   const toast = useToast();
+  const hideErrorToast = useHideErrorToast();
 
   return useCallback(
     async makeChanges => {
       try {
         await database.commit(makeChanges);
+        hideErrorToast();
         return true;
       } catch {
         toast(t('common.couldNotSave'), 'error');
         return false;
       }
     },
-    [database, t, toast],
+    [database, hideErrorToast, t, toast],
   );
 }

@@ -27,6 +27,7 @@ export function IconButton({
   const colors = useColors();
   return (
     <Touchable
+      repeats
       aria-label={label}
       disabled={disabled}
       onPress={onPress}

@@ -1,9 +1,10 @@
-import {useState, type ReactNode} from 'react';
+import {useState, type ReactNode, type Ref} from 'react';
 import {StyleSheet, View, type ViewProps} from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
   KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useColors} from '../theme/ColorsProvider';
@@ -13,6 +14,7 @@ import {ScreenHeader, type ScreenHeaderProps} from './ScreenHeader';
 interface BodyProps {
   /** Holds the main button, clear of the keyboard and the system bars. */
   footer?: ReactNode;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   children: ReactNode;
 }
 
@@ -30,6 +32,7 @@ export function Screen({
   fixed = false,
   pinned,
   footer,
+  scrollRef,
   children,
   ...header
 }: Props): ReactNode {
@@ -44,7 +47,9 @@ export function Screen({
       ]}>
       <ScreenHeader {...header} />
       {!!pinned && <View style={styles.pinned}>{pinned}</View>}
-      <Body footer={footer}>{children}</Body>
+      <Body footer={footer} scrollRef={scrollRef}>
+        {children}
+      </Body>
     </View>
   );
 }
@@ -62,12 +67,13 @@ function FixedBody({footer, children}: BodyProps): ReactNode {
   );
 }
 
-function ScrollingBody({footer, children}: BodyProps): ReactNode {
+function ScrollingBody({footer, scrollRef, children}: BodyProps): ReactNode {
   const {bottom} = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <>
       <KeyboardAwareScrollView
+        ref={scrollRef}
         bottomOffset={footerHeight - bottom + ROOM_UNDER_FIELD}
         keyboardShouldPersistTaps="handled"
         style={styles.fill}

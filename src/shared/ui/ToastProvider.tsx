@@ -17,7 +17,10 @@ type ShowToast = (text: string, kind?: Toast['kind']) => void;
 const SHOWN_MS = {done: 2500, error: 5000};
 
 const [ToastContext, useToast] = createRequiredContext<ShowToast>('Toast');
-export {useToast};
+const [HideErrorContext, useHideErrorToast] =
+  createRequiredContext<() => void>('Toast');
+
+export {useHideErrorToast, useToast};
 
 export function ToastProvider({children}: {children: ReactNode}): ReactNode {
   const [toast, setToast] = useState<Toast | null>(null);
@@ -26,6 +29,11 @@ export function ToastProvider({children}: {children: ReactNode}): ReactNode {
     setToast({text, kind});
     AccessibilityInfo.announceForAccessibility(text);
   }, []);
+
+  const hideError = useCallback(
+    () => setToast(last => (last?.kind === 'error' ? null : last)),
+    [],
+  );
 
   useEffect(() => {
     if (!toast) {
@@ -37,7 +45,7 @@ export function ToastProvider({children}: {children: ReactNode}): ReactNode {
 
   return (
     <ToastContext value={show}>
-      {children}
+      <HideErrorContext value={hideError}>{children}</HideErrorContext>
       {toast && <ToastBar {...toast} />}
     </ToastContext>
   );

@@ -6,12 +6,15 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import {useRaiseShield} from './DoubleTapShield';
 
 /** What a tap does. It handles its own failures. */
 export type Action = () => unknown;
 
 interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: Action;
+  /** For a button that is meant to be tapped quickly many times. */
+  repeats?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -21,15 +24,21 @@ interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
  */
 export function Touchable({
   onPress,
+  repeats = false,
+  role = 'button',
   style,
   disabled,
   ...rest
 }: Props): ReactNode {
   const running = useRef(false);
+  const raiseShield = useRaiseShield();
 
   function press(): void {
     if (running.current) {
       return;
+    }
+    if (role === 'button' && !repeats) {
+      raiseShield();
     }
     const result = onPress();
     if (result instanceof Promise) {
@@ -42,7 +51,7 @@ export function Touchable({
 
   return (
     <Pressable
-      role="button"
+      role={role}
       disabled={disabled}
       onPress={press}
       style={({pressed}) => [
