@@ -117,6 +117,14 @@ describe('where only a one-page job prints at true size', () => {
     expect(await renderPdf(printedDocuments(app)[1].pdf, 1)).toHaveLength(1);
   });
 
+  it('goes on to the next sheet though a share has arrived', async () => {
+    const app = await openOnAndroid16(addressLabels(13));
+    await tapPrint();
+    await app.share({kind: 'text', text: RAVI_MESSAGE});
+    await tap('Yes, print sheet 2');
+    await expectText(/^Sheet 2 of 2/);
+  });
+
   it('sends plain paper with cut lines as one job', async () => {
     const app = await openOnAndroid16(addressLabels(25), ({settings}) =>
       settings.update({cutLines: true}),

@@ -2,6 +2,7 @@ import {screen} from '@testing-library/react-native';
 import {NITHIN, RAVI} from '../../../dev/samples/sampleAddresses';
 import {addressLabel, itemLabel} from '../../../dev/samples/sampleShop';
 import {expectScreen, expectText, tap} from '../../support/app';
+import {RAVI_MESSAGE} from '../../support/messages';
 import {
   addressLabels,
   chooseStock,
@@ -52,7 +53,7 @@ it('offers to print the items alone on small stickers', async () => {
   await openPrint([addressLabel(RAVI), itemLabel('Gift'), itemLabel('Urgent')]);
   await chooseStock(/^65 per sheet/);
   await expectText(/too small for addresses/);
-  await tap('Print 2 items alone');
+  await tap('Print 2 items only');
   await expectText('Did 2 labels print?');
 });
 
@@ -90,4 +91,12 @@ it('saves the PDF as a file', async () => {
   expect(await renderPdf(app.device.filePicker.saved[0].bytes, 1)).toHaveLength(
     2,
   );
+});
+
+it('lists a label that leaves out the COD of its message', async () => {
+  await openPrint([
+    {...addressLabel(RAVI), message: `${RAVI_MESSAGE}\nCOD 900`},
+  ]);
+  await tapPrint();
+  await expectText('1 message says COD, but its label does not');
 });

@@ -19,13 +19,18 @@ import {
 import {usePinDirectory} from '../model/pinDirectoryContext';
 import {DoubtChoices} from './DoubtChoices';
 
+interface Props {
+  editor: AddressEditor;
+  onFieldLayout?: (field: keyof AddressText, topDp: number) => void;
+}
+
 const KEYBOARDS: Partial<Record<keyof AddressText, KeyboardTypeOptions>> = {
   pin: 'number-pad',
   phone: 'phone-pad',
 };
 
 /** The fields of an address, each with its doubt under it. */
-export function AddressFields({editor}: {editor: AddressEditor}): ReactNode {
+export function AddressFields({editor, onFieldLayout}: Props): ReactNode {
   const {t} = useTranslation();
   const colors = useColors();
   const pins = usePinDirectory();
@@ -46,6 +51,7 @@ export function AddressFields({editor}: {editor: AddressEditor}): ReactNode {
     const next = ADDRESS_FIELDS[ADDRESS_FIELDS.indexOf(field) + 1];
     return (
       <View
+        onLayout={event => onFieldLayout?.(field, event.nativeEvent.layout.y)}
         style={[styles.field, doubt && {backgroundColor: colors.doubtFill}]}>
         <TextField
           ref={input => {

@@ -11,6 +11,7 @@ import {Notice} from '@/shared/ui/Notice';
 import {Screen, screenContent} from '@/shared/ui/Screen';
 import {Text} from '@/shared/ui/Text';
 import {TextBox} from '@/shared/ui/TextBox';
+import {useToast} from '@/shared/ui/ToastProvider';
 import {
   MAX_NOTE_LENGTH,
   MAX_NOTES,
@@ -28,6 +29,7 @@ export function NotesScreen(): ReactNode {
   const {t} = useTranslation();
   const queue = useQueue();
   const save = useSave();
+  const toast = useToast();
   const [text, setText] = useState('');
   const {notes, problem} = readNotes(text);
   const leave = useLeaveGuard(notes.length > 0);
@@ -38,6 +40,7 @@ export function NotesScreen(): ReactNode {
         queue.add(notes.map(note => ({kind: 'item', text: note}))),
       )
     ) {
+      toast(t('queue.added', {count: notes.length, name: notes[0]}));
       leave();
     }
   }

@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {MAX_MESSAGE_LENGTH} from '@/entities/address/model/split/message';
 import {groupDigits} from '@/shared/lib/format';
 import type {ScreenProps} from '@/shared/navigation/screenProps';
+import {useStackNavigation} from '@/shared/navigation/useStackNavigation';
 import {Button} from '@/shared/ui/Button';
 import {Notice} from '@/shared/ui/Notice';
 import {Screen, screenContent} from '@/shared/ui/Screen';
@@ -14,6 +15,7 @@ import {SeveralAddressesPanel} from './SeveralAddressesPanel';
 
 export function PasteScreen({route}: ScreenProps<'Paste'>): ReactNode {
   const {t} = useTranslation();
+  const navigation = useStackNavigation();
   const paste = usePaste(route.params);
   const {history, problem} = paste;
 
@@ -60,6 +62,14 @@ export function PasteScreen({route}: ScreenProps<'Paste'>): ReactNode {
         {problem ? (
           <Notice
             tone="danger"
+            action={
+              problem.startsWith('scan')
+                ? {
+                    label: t('paste.scanAgain'),
+                    onPress: () => navigation.replace('Scan'),
+                  }
+                : undefined
+            }
             text={t(`paste.problem.${problem}`, {
               max: groupDigits(MAX_MESSAGE_LENGTH),
             })}

@@ -1,15 +1,17 @@
 import {hasDoubts} from '@/entities/label/model/describeLabel';
 import type {LabelOptions} from '@/entities/label/model/label';
-import {addressTexts} from '@/entities/label/model/labelKit';
+import {addressTexts, type LabelKit} from '@/entities/label/model/labelKit';
 import type {
   LabelWarning,
   WarnedLabel,
 } from '@/entities/label/model/labelWarning';
+import {unansweredCod} from '@/entities/label/model/unansweredCod';
 import type {QueueRow} from '@/entities/queue/model/queueRow';
 import {isStickerStock, type PrintPlan} from './printPlan';
 
 const ROW_CONCERNS = [
   'doubts',
+  'cod-unanswered',
   'overflow',
   'missing-glyph',
   'qr-left-out',
@@ -47,19 +49,24 @@ function concernKindOf(
 export function findConcerns(
   plan: PrintPlan,
   warned: WarnedLabel[],
-  options: LabelOptions,
+  {options, pinDirectory}: LabelKit,
 ): Concern[] {
+  const allRows = [...new Set(plan.labelRows)];
+
   function rowsWith(kind: Concern['kind']): QueueRow[] {
-    const rows =
-      kind === 'doubts'
-        ? plan.labelRows.filter(row => hasDoubts(row.label))
-        : warned
-            .filter(({warnings}) =>
-              warnings.some(
-                warning => concernKindOf(warning, options) === kind,
-              ),
-            )
-            .flatMap(({index}) => plan.labelRows[index] ?? []);
+    if (kind === 'doubts') {
+      return allRows.filter(row => hasDoubts(row.label));
+    }
+    if (kind === 'cod-unanswered') {
+      return allRows.filter(
+        row => unansweredCod(row.label, pinDirectory) !== null,
+      );
+    }
+    const rows = warned
+      .filter(({warnings}) =>
+        warnings.some(warning => concernKindOf(warning, options) === kind),
+      )
+      .flatMap(({index}) => plan.labelRows[index] ?? []);
     return [...new Set(rows)];
   }
 

@@ -6,7 +6,7 @@ import {useThisScreen} from '@/shared/navigation/useThisScreen';
 import {useSave} from '@/shared/storage/useSave';
 import {useConfirm} from '@/shared/ui/ConfirmProvider';
 
-/** Goes back to the queue, and offers to clear the rows that have printed. */
+/** Offers to clear the rows that have printed, and goes back to the queue. */
 export function useFinishPrint(rowIds: string[]): () => Promise<void> {
   const {t} = useTranslation();
   const thisScreen = useThisScreen();
@@ -19,7 +19,6 @@ export function useFinishPrint(rowIds: string[]): () => Promise<void> {
     const printed = queue.store
       .getState()
       .filter(row => offered.has(row.id) && row.printedAt);
-    thisScreen.close();
     const clears = await confirm({
       title: t('print.clearTitle'),
       message: t('print.clearMessage', {days: HISTORY_DAYS}),
@@ -29,5 +28,6 @@ export function useFinishPrint(rowIds: string[]): () => Promise<void> {
     if (clears) {
       await save(() => queue.remove(printed.map(row => row.id)));
     }
+    thisScreen.close();
   };
 }

@@ -69,7 +69,7 @@ export function usePreparation(): Preparation {
       return findConcerns(
         plan,
         await collectWarnings(plan.labels, draw, signal),
-        kit.options,
+        kit,
       );
     });
   }

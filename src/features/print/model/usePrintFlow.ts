@@ -10,6 +10,7 @@ import {
 } from '@/entities/printer/model/useBluetoothJob';
 import {useLabelOptions} from '@/entities/settings/model/useSettings';
 import {useDevice} from '@/shared/device/device';
+import {useHoldShares} from '@/shared/device/ShareHold';
 import {useQuestion, type OpenQuestion} from '@/shared/lib/useQuestion';
 import {useToast} from '@/shared/ui/ToastProvider';
 import type {Concern} from './concerns';
@@ -59,6 +60,7 @@ export function usePrintFlow(
     'not-printed',
   );
 
+  const holdShares = useHoldShares();
   const isRunning = useRef(false);
 
   /** Tells whether the next part should follow. */
@@ -138,15 +140,20 @@ export function usePrintFlow(
     }
   }
 
+  function setRunning(running: boolean): void {
+    isRunning.current = running;
+    holdShares(running);
+  }
+
   /** A second tap does not start a second job. */
   async function runAlone(
     work: () => Promise<void>,
     failure: string,
   ): Promise<void> {
     if (!isRunning.current) {
-      isRunning.current = true;
+      setRunning(true);
       await work().catch(() => toast(failure, 'error'));
-      isRunning.current = false;
+      setRunning(false);
     }
   }
 

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {labelTitle} from '@/entities/label/model/describeLabel';
+import type {QueueRow} from '@/entities/queue/model/queueRow';
 import {useEditRows} from '@/entities/queue/model/useEditRows';
 import type {OpenQuestion} from '@/shared/lib/useQuestion';
 import {useStackNavigation} from '@/shared/navigation/useStackNavigation';
@@ -10,24 +11,28 @@ import {Card} from '@/shared/ui/Card';
 import {ListRow} from '@/shared/ui/ListRow';
 import type {Concern} from '../model/concerns';
 
+interface Props {
+  question: OpenQuestion<Concern[], boolean> | null;
+  /** Shows a row's label large, with what is wrong and a way to edit it. */
+  onShow: (row: QueueRow) => void;
+}
+
 const MOST_NAMED = 3;
 
 /** What needs a look before printing. Each line leads to where it is mended. */
-export function ConcernsPanel({
-  question,
-}: {
-  question: OpenQuestion<Concern[], boolean> | null;
-}): ReactNode {
+export function ConcernsPanel({question, onShow}: Props): ReactNode {
   const {t} = useTranslation();
   const navigation = useStackNavigation();
   const editRows = useEditRows();
 
   function mend(concern: Concern): void {
     question?.answer(false);
-    if ('rows' in concern) {
-      editRows(concern.rows);
-    } else {
+    if ('screen' in concern) {
       navigation.navigate(concern.screen);
+    } else if (concern.kind === 'doubts' || concern.kind === 'cod-unanswered') {
+      editRows(concern.rows);
+    } else if (concern.rows[0]) {
+      onShow(concern.rows[0]);
     }
   }
 

@@ -24,8 +24,7 @@ export function OutcomePanel({
         total > 1
           ? t('print.outcome.sheetTitle', {number, total})
           : t('print.outcome.title', {count: labelCount})
-      }
-      onClose={answer('not-printed')}>
+      }>
       <Text color="muted">
         {t(hasNext ? 'print.outcome.oneAtATime' : 'print.outcome.look')}
       </Text>

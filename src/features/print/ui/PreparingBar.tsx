@@ -25,7 +25,7 @@ export function PreparingBar({
           total={total}
         />
       </View>
-      <Button kind="soft" label={t('common.cancel')} onPress={onCancel} />
+      <Button kind="soft" label={t('printers.job.stop')} onPress={onCancel} />
     </View>
   );
 }

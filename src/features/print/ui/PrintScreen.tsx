@@ -81,7 +81,7 @@ export function PrintScreen({route}: ScreenProps<'Print'>): ReactNode {
             text={t('print.tooLong', {max: groupDigits(MAX_LABELS_PER_PRINT)})}
           />
         )}
-        {count === 0 && (
+        {count === 0 && plan.rejected > 0 && (
           <EmptyState
             icon="printer-off-outline"
             title={t('print.emptyTitle')}
@@ -104,7 +104,10 @@ export function PrintScreen({route}: ScreenProps<'Print'>): ReactNode {
         )}
       </View>
       <ZoomPanel plan={plan} index={zoomedIndex} onChange={setZoomedIndex} />
-      <ConcernsPanel question={flow.concernsQuestion} />
+      <ConcernsPanel
+        question={flow.concernsQuestion}
+        onShow={row => setZoomedIndex(plan.labelRows.indexOf(row))}
+      />
       <BluetoothJobPanel step={flow.bluetoothStep} />
       <OutcomePanel question={flow.outcomeQuestion} />
     </Screen>

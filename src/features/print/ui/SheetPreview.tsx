@@ -8,6 +8,7 @@ import {cellCount} from '@/entities/sheet/model/cells';
 import {GAP, MIN_TOUCH} from '@/shared/theme/metrics';
 import {Button} from '@/shared/ui/Button';
 import {Text} from '@/shared/ui/Text';
+import {Touchable} from '@/shared/ui/Touchable';
 import {useWidth} from '@/shared/ui/useWidth';
 import {rangeOnPage, type SheetPlan} from '../model/printPlan';
 import {Pager} from './Pager';
@@ -56,13 +57,13 @@ export function SheetPreview({plan, onStartAt, onZoom}: Props): ReactNode {
     <View onLayout={onLayout} style={styles.preview}>
       {cellCount(sheet) > 1 && (
         <View style={styles.start}>
-          <Text
-            aria-live="polite"
-            variant="label"
-            color="muted"
+          <Touchable
+            onPress={() => setPickingStart(true)}
             style={styles.startText}>
-            {t('print.startsAt', {cell: start})}
-          </Text>
+            <Text aria-live="polite" variant="label" color="muted">
+              {t('print.startsAt', {cell: start})}
+            </Text>
+          </Touchable>
           {start > 1 && (
             <Button
               kind="plain"
@@ -113,6 +114,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingLeft: 4,
   },
-  startText: {flex: 1},
+  startText: {flex: 1, minHeight: MIN_TOUCH, justifyContent: 'center'},
   page: {justifyContent: 'center'},
 });

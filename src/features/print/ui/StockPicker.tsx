@@ -11,6 +11,7 @@ import {Button} from '@/shared/ui/Button';
 import {Card} from '@/shared/ui/Card';
 import {Icon} from '@/shared/ui/Icon';
 import {SectionTitle} from '@/shared/ui/SectionTitle';
+import {SideBySide} from '@/shared/ui/SideBySide';
 import type {Stock} from '../model/printPlan';
 
 interface Props {
@@ -41,6 +42,20 @@ export function StockPicker({visible, stock, onClose}: Props): ReactNode {
       visible={visible}
       title={t('print.pickTitle')}
       onClose={onClose}>
+      <SideBySide>
+        <Button
+          kind="soft"
+          icon="plus"
+          label={t('print.addSheet')}
+          onPress={() => open('SheetEditor')}
+        />
+        <Button
+          kind="soft"
+          icon="plus"
+          label={t('print.addPrinter')}
+          onPress={() => open('Printers')}
+        />
+      </SideBySide>
       {printers.length > 0 && (
         <SectionTitle>{t('printers.title')}</SectionTitle>
       )}
@@ -61,18 +76,6 @@ export function StockPicker({visible, stock, onClose}: Props): ReactNode {
       <SheetList
         selectedId={stock.kind === 'sheet' ? stock.sheet.id : null}
         onPick={sheet => choose({lastSheetId: sheet.id, lastPrinterId: null})}
-      />
-      <Button
-        kind="soft"
-        icon="ruler"
-        label={t('sheetEditor.add')}
-        onPress={() => open('SheetEditor')}
-      />
-      <Button
-        kind="soft"
-        icon="bluetooth"
-        label={t('print.addPrinter')}
-        onPress={() => open('Printers')}
       />
     </BottomPanel>
   );

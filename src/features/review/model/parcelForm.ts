@@ -64,15 +64,16 @@ export function parcelRules(t: TFunction): yup.ObjectSchema<ParcelValues> {
   });
 }
 
-export function parcelValuesOf({
-  label,
-  sharedLocation,
-  copies = 1,
-}: Subject): ParcelValues {
+export function parcelValuesOf(
+  {label, sharedLocation, copies = 1}: Subject,
+  offeredRupees: number | null,
+): ParcelValues {
   const payment = label?.payment;
   return {
     payment: payment?.kind ?? 'none',
-    amount: payment?.kind === 'cod' ? String(payment.rupees ?? '') : '',
+    amount: String(
+      (payment?.kind === 'cod' ? payment.rupees : offeredRupees) ?? '',
+    ),
     orderRef: label?.orderRef ?? '',
     note: label?.note ?? '',
     location: locationText(sharedLocation ?? locationOf(label?.snapshot ?? {})),

@@ -6,6 +6,8 @@ import {
   useAddressEditor,
   type AddressEditor,
 } from '@/entities/address/model/draft/useAddressEditor';
+import {usePinDirectory} from '@/entities/address/model/pinDirectoryContext';
+import {unansweredCod} from '@/entities/label/model/unansweredCod';
 import {queuedTest} from '@/entities/queue/model/queueRow';
 import {useQueue} from '@/entities/queue/model/useQueue';
 import {useSave} from '@/shared/storage/useSave';
@@ -34,11 +36,13 @@ export function useReviewForm(subject: Subject): ReviewForm {
   const save = useSave();
   const {label, goesTo} = subject;
   const [isQueued] = useState(() => queuedTest(queue.store.getState()));
+  const pins = usePinDirectory();
+  const [offeredRupees] = useState(() => unansweredCod(label, pins));
   const editor = useAddressEditor(label?.snapshot, label?.message);
   const bookChoice = useBookChoice(subject, editor.address);
   const parcel = useForm({
     // A location that is shared while this row is open joins the form.
-    values: parcelValuesOf(subject),
+    values: parcelValuesOf(subject, offeredRupees),
     resetOptions: {keepDirtyValues: true},
     resolver: yupResolver(parcelRules(t)),
     mode: 'onTouched',

@@ -39,6 +39,7 @@ export function MessageReading({message, parcel}: Props): ReactNode {
       <MessageCard spans={spans} />
       {codRupees !== null && payment === 'none' && (
         <Notice
+          tone="doubt"
           icon="cash"
           text={t('review.codOffer', {amount: formatRupees(codRupees)})}
           action={{label: t('review.codApply'), onPress: applyCod}}

@@ -9,13 +9,15 @@ import {
   useLeaveGuard,
 } from '@/shared/navigation/useLeaveGuard';
 import {GAP} from '@/shared/theme/metrics';
-import {Badge} from '@/shared/ui/Badge';
 import {Button} from '@/shared/ui/Button';
 import {Notice} from '@/shared/ui/Notice';
 import {Screen} from '@/shared/ui/Screen';
+import {useToast} from '@/shared/ui/ToastProvider';
+import {useDoubtScrolling} from '../model/useDoubtScrolling';
 import {useReviewForm} from '../model/useReviewForm';
 import type {Subject} from '../model/useReviewSubject';
 import {BookOptions} from './BookOptions';
+import {DoubtLinks} from './DoubtLinks';
 import {MessageReading} from './MessageReading';
 import {ParcelFields} from './ParcelFields';
 
@@ -44,6 +46,10 @@ export function ReviewStep(props: Props): ReactNode {
   const leave = useLeaveGuard(form.hasEdits);
   const confirmDiscard = useConfirmDiscard();
   const {doubts} = form.editor;
+  const {scrollRef, noteTop, scrollTo} = useDoubtScrolling(
+    subject.goesTo === 'row' ? doubts[0]?.field : undefined,
+  );
+  const toast = useToast();
   const message = subject.label?.message;
 
   function goOn(): void {
@@ -55,9 +61,15 @@ export function ReviewStep(props: Props): ReactNode {
   }
 
   async function submit(): Promise<void> {
-    if (await form.submit()) {
-      goOn();
+    if (!(await form.submit())) {
+      return;
     }
+    if (subject.goesTo === 'new-row' && total === 1) {
+      toast(
+        t('queue.added', {count: 1, name: addressTitle(form.editor.address)}),
+      );
+    }
+    goOn();
   }
 
   async function skip(): Promise<void> {
@@ -69,20 +81,10 @@ export function ReviewStep(props: Props): ReactNode {
   return (
     <Screen
       title={titleOf(props, t)}
+      scrollRef={scrollRef}
       footer={
         <>
-          {doubts.length > 0 && (
-            <View style={styles.doubts}>
-              {doubts.map(({field}) => (
-                <Badge
-                  key={field}
-                  tone="doubt"
-                  icon="alert-outline"
-                  label={t(`label.check.${field}`)}
-                />
-              ))}
-            </View>
-          )}
+          <DoubtLinks doubts={doubts} onPress={scrollTo} />
           <View style={styles.buttons}>
             {total > 1 && (
               <Button
@@ -114,7 +116,7 @@ export function ReviewStep(props: Props): ReactNode {
       {message !== undefined && (
         <MessageReading message={message} parcel={form.parcel} />
       )}
-      <AddressFields editor={form.editor} />
+      <AddressFields editor={form.editor} onFieldLayout={noteTop} />
       <BookOptions
         choice={form.bookChoice}
         isOptional={subject.goesTo !== 'book'}
@@ -129,12 +131,6 @@ export function ReviewStep(props: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  doubts: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    gap: 4,
-  },
   buttons: {flexDirection: 'row', gap: GAP},
   skip: {flex: 1},
   submit: {flex: 3},

@@ -2,18 +2,20 @@ import {useEffect, useEffectEvent} from 'react';
 import {isOnlyLocation} from '@/entities/address/model/findLocation';
 import {MAX_MESSAGE_LENGTH} from '@/entities/address/model/split/message';
 import {useDevice} from '@/shared/device/device';
+import {useAreSharesHeld} from '@/shared/device/ShareHold';
 import type {Share} from '@/shared/device/shareInbox';
 import {useStackNavigation} from '@/shared/navigation/useStackNavigation';
 import {useIsPanelOpen} from '@/shared/ui/PanelHost';
 
 /**
  * Opens each share on top of whatever is open, so no edit is lost. While a
- * panel waits for an answer, the inbox holds shares back.
+ * panel or a print is under way, the inbox holds shares back.
  */
 export function ShareReceiver(): null {
   const {shareInbox} = useDevice();
   const navigation = useStackNavigation();
   const isPanelOpen = useIsPanelOpen();
+  const mustWait = useAreSharesHeld() || isPanelOpen;
 
   const open = useEffectEvent((share: Share) => {
     if (share.kind === 'image') {
@@ -29,8 +31,8 @@ export function ShareReceiver(): null {
   });
 
   useEffect(
-    () => (isPanelOpen ? undefined : shareInbox.listen(open)),
-    [isPanelOpen, shareInbox],
+    () => (mustWait ? undefined : shareInbox.listen(open)),
+    [mustWait, shareInbox],
   );
   return null;
 }
