@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {labelTitle} from '@/entities/label/model/describeLabel';
 import {MAX_FILE_BYTES} from '@/features/import/model/file/refusal';
 import {
   expectScreen,
@@ -127,4 +128,20 @@ it('says how many addresses were already in the queue', async () => {
   await tap('Import 2 orders');
 
   await expectText('1 of these addresses was already in the queue.');
+});
+
+it('removes the repeats of a file that is imported twice', async () => {
+  const app = await openApp({
+    seed: ({queue}) => queue.add([{kind: 'address', snapshot: ASHA}]),
+  });
+  await tap('Add a label');
+  await tap('Import');
+  await pickFile(app, TWO_ORDERS);
+  await tap('Import 2 orders');
+
+  await tap('Remove repeats');
+  await tap('Delete');
+  await tap('Done');
+  const titles = (await app.queued()).map(row => labelTitle(row.label));
+  expect(titles).toEqual([ASHA.name, BINA.name]);
 });

@@ -8,7 +8,7 @@ export interface RowToMend extends FailedOrder {
 export interface ImportOutcome {
   addedRowIds: string[];
   failures: RowToMend[];
-  /** How many of the added addresses the queue already held. */
-  repeats: number;
+  /** The added rows whose addresses the queue already held. */
+  repeatIds: string[];
   savedToBook: boolean;
 }

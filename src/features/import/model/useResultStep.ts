@@ -1,6 +1,9 @@
 import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
 import {hasDoubts} from '@/entities/label/model/describeLabel';
+import {useDeleteRows} from '@/entities/queue/model/useDeleteRows';
 import {useQueueRows} from '@/entities/queue/model/useQueue';
+import {useLeaveGuard} from '@/shared/navigation/useLeaveGuard';
 import {useStackNavigation} from '@/shared/navigation/useStackNavigation';
 import type {ImportOutcome, RowToMend} from './importOutcome';
 
@@ -9,6 +12,8 @@ interface ResultStep {
   addedIds: ReadonlySet<string>;
   toCheckCount: number;
   toMendCount: number;
+  repeatCount: number;
+  removeRepeats: () => Promise<boolean>;
   review: () => void;
   mend: (row: RowToMend) => void;
   finish: () => void;
@@ -18,8 +23,11 @@ interface ResultStep {
 export function useResultStep({
   addedRowIds,
   failures,
+  repeatIds,
   savedToBook,
 }: ImportOutcome): ResultStep {
+  const {t} = useTranslation();
+  const deleteRows = useDeleteRows();
   const navigation = useStackNavigation();
   const queueRows = useQueueRows();
   const added = useMemo(() => {
@@ -28,11 +36,21 @@ export function useResultStep({
   }, [addedRowIds, failures, queueRows]);
   const addedIds = new Set(added.map(row => row.id));
   const toCheck = added.filter(row => hasDoubts(row.label)).map(row => row.id);
+  const repeated = new Set(repeatIds);
+  const repeats = added.filter(row => repeated.has(row.id));
+  const toMendCount = failures.filter(row => !addedIds.has(row.rowId)).length;
+  const leave = useLeaveGuard(toMendCount > 0, {
+    title: t('importing.leaveTitle'),
+    message: t('importing.leaveMessage'),
+    cancelLabel: t('common.cancel'),
+  });
 
   return {
     addedIds,
     toCheckCount: toCheck.length,
-    toMendCount: failures.filter(row => !addedIds.has(row.rowId)).length,
+    toMendCount,
+    repeatCount: repeats.length,
+    removeRepeats: () => deleteRows(repeats),
     review: () => navigation.navigate('Review', {of: 'rows', rowIds: toCheck}),
     mend: ({label, rowId}) =>
       navigation.navigate(
@@ -41,6 +59,6 @@ export function useResultStep({
           ? {of: 'rows', rowIds: [rowId]}
           : {of: 'draft', label, saveToBook: savedToBook, rowId},
       ),
-    finish: () => navigation.goBack(),
+    finish: () => leave(),
   };
 }

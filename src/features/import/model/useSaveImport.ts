@@ -23,14 +23,20 @@ export function useSaveImport(): SaveImport {
 
   return async ({labels, failures}, {tab, mapping, saveToBook}) => {
     const isQueued = queuedTest(queue.store.getState());
+    const isRepeat = labels.map(
+      label => label.kind === 'address' && isQueued(label.snapshot),
+    );
     const outcome: ImportOutcome = {
       addedRowIds: [],
       failures: failures.map(failed => ({...failed, rowId: uuid()})),
-      repeats: addressesOf(labels).filter(isQueued).length,
+      repeatIds: [],
       savedToBook: saveToBook,
     };
     const isSaved = await save(() => {
       outcome.addedRowIds = queue.add(labels);
+      outcome.repeatIds = outcome.addedRowIds.filter(
+        (_, index) => isRepeat[index],
+      );
       if (saveToBook) {
         book.saveAll(addressesOf(labels));
       }

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
+import {useDeleteRows} from '@/entities/queue/model/useDeleteRows';
 import type {ScreenHeaderProps} from '@/shared/ui/ScreenHeader';
-import {useDeleteRows} from './useDeleteRows';
 import type {Selection} from './useSelection';
 
 export function useQueueHeader(selection: Selection): ScreenHeaderProps {

@@ -49,6 +49,7 @@ export function EmptyQueue(): ReactNode {
 const styles = StyleSheet.create({
   welcome: {
     flexGrow: 1,
+    maxHeight: 340,
     alignItems: 'center',
     justifyContent: 'center',
     paddingVertical: 8,

@@ -3,11 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {labelTitle} from '@/entities/label/model/describeLabel';
 import {LabelRow} from '@/entities/label/ui/LabelRow';
 import {copiesToPrint, type QueueRow} from '@/entities/queue/model/queueRow';
+import {useDeleteRows} from '@/entities/queue/model/useDeleteRows';
 import {useEditRows} from '@/entities/queue/model/useEditRows';
 import {useColors} from '@/shared/theme/ColorsProvider';
 import {Card} from '@/shared/ui/Card';
 import {IconButton} from '@/shared/ui/IconButton';
-import {useDeleteRows} from '../model/useDeleteRows';
 import type {Selection} from '../model/useSelection';
 
 interface Props {

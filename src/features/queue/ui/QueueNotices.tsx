@@ -3,12 +3,12 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {hasDoubts} from '@/entities/label/model/describeLabel';
 import {countLabels, type QueueRow} from '@/entities/queue/model/queueRow';
+import {useDeleteRows} from '@/entities/queue/model/useDeleteRows';
 import {useEditRows} from '@/entities/queue/model/useEditRows';
 import {UnreadDataNotice} from '@/shared/storage/UnreadDataNotice';
 import {GAP} from '@/shared/theme/metrics';
 import {Notice} from '@/shared/ui/Notice';
 import {SectionTitle} from '@/shared/ui/SectionTitle';
-import {useDeleteRows} from '../model/useDeleteRows';
 
 /** What stands above the rows: anything to check or clear, and the count. */
 export function QueueNotices({rows}: {rows: readonly QueueRow[]}): ReactNode {

@@ -19,13 +19,21 @@ interface Props {
 
 export function ResultStep({outcome, onCheckColumns}: Props): ReactNode {
   const {t} = useTranslation();
-  const {failures, repeats, savedToBook} = outcome;
-  const {addedIds, toCheckCount, toMendCount, review, mend, finish} =
-    useResultStep(outcome);
+  const {failures, savedToBook} = outcome;
+  const {
+    addedIds,
+    toCheckCount,
+    toMendCount,
+    repeatCount,
+    removeRepeats,
+    review,
+    mend,
+    finish,
+  } = useResultStep(outcome);
 
   const summary = (
     <>
-      {addedIds.size > 0 ? (
+      {addedIds.size > 0 || outcome.repeatIds.length > 0 ? (
         <EmptyState
           icon="check-bold"
           tone="success"
@@ -54,8 +62,12 @@ export function ResultStep({outcome, onCheckColumns}: Props): ReactNode {
           action={{label: t('importing.review'), onPress: review}}
         />
       )}
-      {repeats > 0 && (
-        <Notice text={t('importing.repeats', counted(repeats))} />
+      {repeatCount > 0 && (
+        <Notice
+          tone="doubt"
+          text={t('importing.repeats', counted(repeatCount))}
+          action={{label: t('importing.removeRepeats'), onPress: removeRepeats}}
+        />
       )}
       {failures.length > 0 && (
         <SectionTitle>

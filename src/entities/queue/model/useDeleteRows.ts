@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {labelTitle} from '@/entities/label/model/describeLabel';
-import type {QueueRow} from '@/entities/queue/model/queueRow';
-import {useQueue} from '@/entities/queue/model/useQueue';
 import {useConfirmedDelete} from '@/shared/storage/useConfirmedDelete';
+import type {QueueRow} from './queueRow';
+import {useQueue} from './useQueue';
 
 /** Asks first, and tells whether the rows were deleted. */
 export function useDeleteRows(): (
