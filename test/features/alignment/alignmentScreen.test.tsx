@@ -91,7 +91,7 @@ it('names the slip when readings are in centimetres', async () => {
   await openAlignment();
   await tap(/Measure/, 'tab');
   await enterReadings({A: '2', B: '19', C: '20', D: '277'});
-  await expectText(/looks like centimetres/);
+  expect(await screen.findAllByText(/looks like centimetres/)).toHaveLength(2);
 });
 
 it('copies a correction to the sheets of the same paper only', async () => {

@@ -79,3 +79,10 @@ it('doubts a reading that is a whole centimetre out, though a printer could do t
     true,
   );
 });
+
+it('prefers the slip that leaves both axes shrunk alike', () => {
+  const readings = {A: 23, B: 18.7, C: 24, D: 272};
+  expect(
+    findSlips({page: PAPER_SIZES.A4, printedWith: NO_CORRECTION, readings}),
+  ).toMatchObject([{kind: 'centimetres', letters: ['B']}]);
+});

@@ -13,7 +13,7 @@ const hindi = flatten(stringsIn('hi'));
 
 function blanksByKey(strings: [string, string][]) {
   return Object.fromEntries(
-    strings.map(([key, text]) => [key, new Set(text.match(/{{\w+}}/g))]),
+    strings.map(([key, text]) => [key, new Set(text.match(/{{.+?}}/g))]),
   );
 }
 

@@ -46,7 +46,7 @@ function Progress({index, total, isStopping, stop}: Sending): ReactNode {
       />
       <Button
         kind="soft"
-        label={t(isStopping ? 'printers.job.stopping' : 'common.cancel')}
+        label={t(isStopping ? 'printers.job.stopping' : 'printers.job.stop')}
         busy={isStopping}
         onPress={stop}
       />
@@ -57,6 +57,7 @@ function Progress({index, total, isStopping, stop}: Sending): ReactNode {
 function WayOn({fault, nextIndex, total, resumeAt}: Broken): ReactNode {
   const {t} = useTranslation();
   const hasStarted = nextIndex > 0;
+  const canRetry = fault !== 'unsupported' && fault !== 'no-bluetooth';
   return (
     <>
       <Notice tone="danger" text={t(`printers.fault.${fault}.text`)} />
@@ -66,14 +67,16 @@ function WayOn({fault, nextIndex, total, resumeAt}: Broken): ReactNode {
           : t('printers.job.queueKept')}
       </Text>
       <FaultSettingsButton fault={fault} />
-      <Button
-        label={
-          hasStarted
-            ? t('printers.job.carryOn', {number: nextIndex + 1})
-            : t('common.tryAgain')
-        }
-        onPress={() => resumeAt(nextIndex)}
-      />
+      {canRetry && (
+        <Button
+          label={
+            hasStarted
+              ? t('printers.job.carryOn', {number: nextIndex + 1})
+              : t('common.tryAgain')
+          }
+          onPress={() => resumeAt(nextIndex)}
+        />
+      )}
       {hasStarted && (
         <Button
           kind="soft"

@@ -1,6 +1,7 @@
 import {useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useBookEntries} from '@/entities/address-book/model/useAddressBook';
+import {usePinDirectory} from '@/entities/address/model/pinDirectoryContext';
 import {useSearch} from '@/shared/lib/useSearch';
 import {useStackNavigation} from '@/shared/navigation/useStackNavigation';
 import {useWhileFocused} from '@/shared/navigation/useWhileFocused';
@@ -16,9 +17,10 @@ import {EntryCard} from './EntryCard';
 export function AddressBookScreen(): ReactNode {
   const {t} = useTranslation();
   const navigation = useStackNavigation();
+  const pins = usePinDirectory();
   const entries = useWhileFocused(useBookEntries());
   const {query, setQuery, found} = useSearch(
-    useMemo(() => indexEntries(entries), [entries]),
+    useMemo(() => indexEntries(entries, pins), [entries, pins]),
   );
   const frame = {
     title: t('app.menu.AddressBook'),

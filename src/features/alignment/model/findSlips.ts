@@ -1,6 +1,8 @@
 import {
   isOffsetInRange,
   isScaleInRange,
+  MAX_SCALE,
+  MIN_SCALE,
 } from '@/entities/sheet/model/correction';
 import type {Correction} from '@/entities/sheet/model/sheet';
 import {
@@ -97,7 +99,9 @@ function likelySlip(measured: MeasuredPage, axis: Axis): Slip {
   function distortion({readings}: Guess): number {
     const across = stretchOf({...measured, readings}, ACROSS);
     const down = stretchOf({...measured, readings}, DOWN);
-    return Math.abs(across - down) + Math.abs((across + down) / 2 - 1);
+    // Capped, so that a slip on the other axis does not sway this one.
+    const unevenness = Math.min(Math.abs(across - down), MAX_SCALE - MIN_SCALE);
+    return Math.abs(across - 1) + Math.abs(down - 1) + 2 * unevenness;
   }
 
   const [best] = [

@@ -41,7 +41,7 @@ export function RulerForm({sheet, measurement}: Props): ReactNode {
   const expected = trueReadings(sheet);
 
   function errorOf(letter: Letter): string | undefined {
-    const slip = slips.find(({letters}) => letters.at(-1) === letter);
+    const slip = slips.find(({letters}) => letters.includes(letter));
     const isNumber =
       entries[letter] === '' || !Number.isNaN(parseDecimal(entries[letter]));
     return isNumber ? slip && slipText(slip, t) : t('alignment.notANumber');

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {FaultSettingsButton} from '@/entities/printer/ui/FaultSettingsButton';
 import type {NearbyPrinter} from '@/shared/device/bluetoothPrinter';
 import {useDevice} from '@/shared/device/device';
+import {Button} from '@/shared/ui/Button';
 import {Card} from '@/shared/ui/Card';
 import {EmptyState} from '@/shared/ui/EmptyState';
 import {ListRow} from '@/shared/ui/ListRow';
@@ -48,13 +49,11 @@ export function NearbyList({status, found, fault, onPick}: Props): ReactNode {
       {status === 'done' && found.length === 0 && (
         <Text centered>{t('printers.noneFound')}</Text>
       )}
-      <Notice
-        tone="neutral"
-        text={t('printers.notListed')}
-        action={{
-          label: t('common.openSettings'),
-          onPress: () => bluetoothPrinter.openSettings(),
-        }}
+      <Notice tone="neutral" text={t('printers.notListed')} />
+      <Button
+        kind="plain"
+        label={t('printers.openBluetooth')}
+        onPress={() => bluetoothPrinter.openSettings()}
       />
     </>
   );

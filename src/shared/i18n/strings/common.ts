@@ -18,15 +18,15 @@ const en = {
   editNamed: 'Edit {{name}}',
   couldNotSave: 'Could not save',
   discardTitle: 'Leave without saving?',
-  discardMessage: 'What you changed here will be lost.',
+  discardMessage: 'What is not saved on this screen will be lost.',
   discard: 'Leave',
   keepEditing: 'Keep editing',
   noMatchTitle: 'Nothing found',
   noMatchText: 'Check the spelling, or try a PIN code or a phone number.',
   numberBetween: 'Enter a number from {{min}} to {{max}}',
   mm: 'mm',
-  labels_one: '{{count}} label',
-  labels_other: '{{count}} labels',
+  labels_one: '{{count, number}} label',
+  labels_other: '{{count, number}} labels',
 };
 
 const hi: typeof en = {
@@ -49,15 +49,15 @@ const hi: typeof en = {
   editNamed: '{{name}} में बदलाव करें',
   couldNotSave: 'सेव नहीं हो पाया',
   discardTitle: 'बिना सेव किए जाएँ?',
-  discardMessage: 'यहाँ किए गए बदलाव मिट जाएँगे।',
+  discardMessage: 'इस स्क्रीन पर जो सेव नहीं हुआ, वह मिट जाएगा।',
   discard: 'छोड़ दें',
   keepEditing: 'यहीं रहें',
   noMatchTitle: 'कुछ नहीं मिला',
   noMatchText: 'स्पेलिंग देख लें, या पिन कोड या फ़ोन नंबर से खोजें।',
   numberBetween: '{{min}} से {{max}} तक का नंबर लिखें',
   mm: 'mm',
-  labels_one: '{{count}} लेबल',
-  labels_other: '{{count}} लेबल',
+  labels_one: '{{count, number}} लेबल',
+  labels_other: '{{count, number}} लेबल',
 };
 
 export const common = {en, hi};

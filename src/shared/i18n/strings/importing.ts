@@ -99,6 +99,10 @@ const en = {
   repeats_other: '{{total}} of these addresses were already in the queue.',
   failed_one: '{{total}} row was not added. Tap it to fix it.',
   failed_other: '{{total}} rows were not added. Tap one to fix it.',
+  removeRepeats: 'Remove repeats',
+  leaveTitle: 'Leave these rows out?',
+  leaveMessage:
+    'The rows listed here have no label, and this list is not kept.',
   allFixed: 'Every row is fixed',
   fixed: 'Added',
   failures: {
@@ -173,8 +177,8 @@ const hi: typeof en = {
     total: 'कुल रकम',
     advance: 'एडवांस',
     note: 'नोट',
-    lat: 'अक्षांश या मैप लिंक',
-    lng: 'देशांतर',
+    lat: 'लोकेशन (lat) या मैप लिंक',
+    lng: 'लोकेशन (lng)',
   },
   hints: {
     one: 'एक कॉलम चुनें।',
@@ -204,6 +208,9 @@ const hi: typeof en = {
   repeats_other: 'इनमें से {{total}} पते पहले से प्रिंट लिस्ट में थे।',
   failed_one: '{{total}} लाइन नहीं जुड़ी। ठीक करने के लिए टैप करें।',
   failed_other: '{{total}} लाइनें नहीं जुड़ीं। ठीक करने के लिए टैप करें।',
+  removeRepeats: 'दोहरे हटाएँ',
+  leaveTitle: 'ये लाइनें छोड़ दें?',
+  leaveMessage: 'यहाँ दिख रही लाइनों के लेबल नहीं बने, और यह सूची दोबारा नहीं मिलेगी।',
   allFixed: 'सारी लाइनें ठीक हो गईं',
   fixed: 'जुड़ गई',
   failures: {

@@ -50,7 +50,7 @@ const hi: typeof en = {
   keepBoth: 'दोनों रखें',
   parcel: 'यह पार्सल (ज़रूरी नहीं)',
   payment: 'पेमेंट',
-  pay: {none: 'न छापें', prepaid: 'प्रीपेड', cod: 'COD'},
+  pay: {none: 'कुछ नहीं', prepaid: 'प्रीपेड', cod: 'COD'},
   amount: 'COD की रकम (₹)',
   amountError: '₹1 से {{max}} तक पूरे रुपये लिखें',
   orderRef: 'ऑर्डर नंबर',

@@ -1,7 +1,7 @@
 const en = {
   add: 'Measure your own sheet',
   margins: 'Left margin {{left}} mm, top margin {{top}} mm',
-  choose: 'Print on this sheet',
+  choose: 'Use for the next print',
   chosen: 'Print will open on {{name}}',
   align: 'Align your printer',
   copy: 'Start your own from this',
@@ -52,7 +52,7 @@ const en = {
 const hi: typeof en = {
   add: 'अपनी शीट नापकर जोड़ें',
   margins: 'बायाँ मार्जिन {{left}} mm, ऊपर का मार्जिन {{top}} mm',
-  choose: 'इस शीट पर छापें',
+  choose: 'अगली छपाई के लिए चुनें',
   chosen: 'अब प्रिंट में {{name}} चुनी मिलेगी',
   align: 'प्रिंटर अलाइन करें',
   copy: 'इससे अपनी शीट बनाएँ',
