@@ -118,7 +118,7 @@ it('mends a failed row in Review', async () => {
   ]);
 });
 
-it('says how many addresses were already in the queue', async () => {
+async function importOverAsha() {
   const app = await openApp({
     seed: ({queue}) => queue.add([{kind: 'address', snapshot: ASHA}]),
   });
@@ -126,18 +126,17 @@ it('says how many addresses were already in the queue', async () => {
   await tap('Import');
   await pickFile(app, TWO_ORDERS);
   await tap('Import 2 orders');
+  return app;
+}
+
+it('says how many addresses were already in the queue', async () => {
+  await importOverAsha();
 
   await expectText('1 of these addresses was already in the queue.');
 });
 
 it('removes the repeats of a file that is imported twice', async () => {
-  const app = await openApp({
-    seed: ({queue}) => queue.add([{kind: 'address', snapshot: ASHA}]),
-  });
-  await tap('Add a label');
-  await tap('Import');
-  await pickFile(app, TWO_ORDERS);
-  await tap('Import 2 orders');
+  const app = await importOverAsha();
 
   await tap('Remove repeats');
   await tap('Delete');
