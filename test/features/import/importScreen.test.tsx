@@ -144,3 +144,17 @@ it('removes the repeats of a file that is imported twice', async () => {
   const titles = (await app.queued()).map(row => labelTitle(row.label));
   expect(titles).toEqual([ASHA.name, BINA.name]);
 });
+
+it('does not call a customer’s second order a repeat', async () => {
+  const app = await openApp({
+    seed: ({queue}) =>
+      queue.add([{kind: 'address', snapshot: ASHA, orderRef: 'A-1'}]),
+  });
+  await tap('Add a label');
+  await tap('Import');
+  await pickFile(app, textFile(`Order ID,${HEADER}`, `A-2,${ASHA_ROW}`));
+  await tap('Import 1 order');
+
+  await expectText('1 label added');
+  expect(screen.queryByText('Remove repeats')).toBeNull();
+});

@@ -2,7 +2,8 @@ import {v4 as uuid} from 'uuid';
 import {useAddressBook} from '@/entities/address-book/model/useAddressBook';
 import {useColumnMappings} from '@/entities/column-mapping/model/useColumnMappings';
 import {addressesOf} from '@/entities/label/model/describeLabel';
-import {queuedTest} from '@/entities/queue/model/queueRow';
+import type {Label} from '@/entities/label/model/label';
+import {queuedTest, type QueueRow} from '@/entities/queue/model/queueRow';
 import {useQueue} from '@/entities/queue/model/useQueue';
 import {useSave} from '@/shared/storage/useSave';
 import type {ImportOutcome} from './importOutcome';
@@ -14,6 +15,18 @@ type SaveImport = (
   plan: ImportPlan,
 ) => Promise<ImportOutcome | null>;
 
+/** A new order number is a new parcel, even for an address that is in the queue. */
+function repeatTest(rows: readonly QueueRow[]): (label: Label) => boolean {
+  const isQueued = queuedTest(rows);
+  const orderRefs = new Set(
+    rows.map(({label}) => label.kind === 'address' && label.orderRef),
+  );
+  return label =>
+    label.kind === 'address' &&
+    isQueued(label.snapshot) &&
+    (!label.orderRef || orderRefs.has(label.orderRef));
+}
+
 /** Saves the labels, the address book and the mapping in one commit. Null if that fails. */
 export function useSaveImport(): SaveImport {
   const queue = useQueue();
@@ -22,10 +35,7 @@ export function useSaveImport(): SaveImport {
   const save = useSave();
 
   return async ({labels, failures}, {tab, mapping, saveToBook}) => {
-    const isQueued = queuedTest(queue.store.getState());
-    const isRepeat = labels.map(
-      label => label.kind === 'address' && isQueued(label.snapshot),
-    );
+    const isRepeat = labels.map(repeatTest(queue.store.getState()));
     const outcome: ImportOutcome = {
       addedRowIds: [],
       failures: failures.map(failed => ({...failed, rowId: uuid()})),
