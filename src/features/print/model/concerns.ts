@@ -1,3 +1,4 @@
+import type {PinDirectory} from '@/entities/address/model/pinDirectory';
 import {hasDoubts} from '@/entities/label/model/describeLabel';
 import type {LabelOptions} from '@/entities/label/model/label';
 import {addressTexts, type LabelKit} from '@/entities/label/model/labelKit';
@@ -7,6 +8,7 @@ import type {
 } from '@/entities/label/model/labelWarning';
 import {unansweredCod} from '@/entities/label/model/unansweredCod';
 import type {QueueRow} from '@/entities/queue/model/queueRow';
+import {createBreather} from '@/shared/lib/pause';
 import {isStickerStock, type PrintPlan} from './printPlan';
 
 const ROW_CONCERNS = [
@@ -46,21 +48,36 @@ function concernKindOf(
   return isInFrom ? 'from-glyph' : warning.kind;
 }
 
-export function findConcerns(
+/** Each message is split again, so a long job does this in slices. */
+async function rowsWithUnansweredCod(
+  rows: QueueRow[],
+  pins: PinDirectory,
+): Promise<QueueRow[]> {
+  const breathe = createBreather();
+  const unanswered: QueueRow[] = [];
+  for (const row of rows) {
+    await breathe();
+    if (unansweredCod(row.label, pins) !== null) {
+      unanswered.push(row);
+    }
+  }
+  return unanswered;
+}
+
+export async function findConcerns(
   plan: PrintPlan,
   warned: WarnedLabel[],
   {options, pinDirectory}: LabelKit,
-): Concern[] {
+): Promise<Concern[]> {
   const allRows = [...new Set(plan.labelRows)];
+  const codRows = await rowsWithUnansweredCod(allRows, pinDirectory);
 
   function rowsWith(kind: Concern['kind']): QueueRow[] {
     if (kind === 'doubts') {
       return allRows.filter(row => hasDoubts(row.label));
     }
     if (kind === 'cod-unanswered') {
-      return allRows.filter(
-        row => unansweredCod(row.label, pinDirectory) !== null,
-      );
+      return codRows;
     }
     const rows = warned
       .filter(({warnings}) =>

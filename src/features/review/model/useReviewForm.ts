@@ -35,7 +35,9 @@ export function useReviewForm(subject: Subject): ReviewForm {
   const queue = useQueue();
   const save = useSave();
   const {label, goesTo} = subject;
-  const [isQueued] = useState(() => queuedTest(queue.store.getState()));
+  const [isQueued] = useState(() =>
+    queuedTest(goesTo === 'new-row' ? queue.store.getState() : []),
+  );
   const pins = usePinDirectory();
   const [offeredRupees] = useState(() => unansweredCod(label, pins));
   const editor = useAddressEditor(label?.snapshot, label?.message);
@@ -76,7 +78,7 @@ export function useReviewForm(subject: Subject): ReviewForm {
     editor,
     parcel,
     bookChoice,
-    isRepeat: goesTo === 'new-row' && isQueued(editor.address),
+    isRepeat: isQueued(editor.address),
     hasEdits:
       Object.keys(parcel.formState.dirtyFields).length > 0 || editor.hasEdits,
     submit,
