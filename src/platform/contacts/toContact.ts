@@ -1,4 +1,8 @@
-import type {Contact, PostalAddress} from '@/shared/device/contacts';
+import {
+  postalText,
+  type Contact,
+  type PostalAddress,
+} from '@/shared/device/contacts';
 import {joinFilled} from '@/shared/lib/format';
 
 /** Empty parts are left out, though the library's types promise them all. */
@@ -45,8 +49,8 @@ function nameOf(contact: StoredContact): string {
   return displayName || fullName || company || '';
 }
 
-function textOf({street, city, state, postcode}: PostalAddress): string {
-  return joinFilled([street, city, state, postcode], '\n');
+function textOf(address: PostalAddress): string {
+  return postalText(address, '\n');
 }
 
 function toPostalAddress(stored: StoredAddress): PostalAddress {

@@ -1,3 +1,5 @@
+import {joinFilled} from '../lib/format';
+
 export interface PostalAddress {
   /** May hold the whole address, where the contact was typed as one text. */
   street: string;
@@ -16,4 +18,11 @@ export interface Contact {
 export interface Contacts {
   /** Needs the contacts permission. */
   list(): Promise<Contact[]>;
+}
+
+export function postalText(
+  {street, city, state, postcode}: PostalAddress,
+  separator: string,
+): string {
+  return joinFilled([street, city, state, postcode], separator);
 }

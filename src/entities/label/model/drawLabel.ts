@@ -1,5 +1,6 @@
 import {isStickerSized} from '@/entities/sheet/model/stickerSize';
 import type {Box, Size} from '@/shared/drawing/drawing';
+import {clamp} from '@/shared/lib/numbers';
 import type {Label} from './label';
 import type {LabelKit} from './labelKit';
 import type {DrawnLabel} from './labelWarning';
@@ -22,7 +23,7 @@ export interface LabelStock extends Size {
 /** The part of a label inside its blank rim. */
 export function paddedBox({xMm, yMm, widthMm, heightMm}: Box): Box {
   const idealMm = Math.min(widthMm, heightMm) * PADDING.shareOfShortSide;
-  const rimMm = Math.min(Math.max(idealMm, PADDING.leastMm), PADDING.mostMm);
+  const rimMm = clamp(idealMm, {min: PADDING.leastMm, max: PADDING.mostMm});
   return {
     xMm: xMm + rimMm,
     yMm: yMm + rimMm,

@@ -1,4 +1,7 @@
-import type {AddressText} from '@/entities/address/model/address';
+import {
+  ADDRESS_FIELDS,
+  type AddressText,
+} from '@/entities/address/model/address';
 import type {PinDirectory} from '@/entities/address/model/pinDirectory';
 import type {FontSource} from '@/shared/device/fontSource';
 import {
@@ -22,8 +25,7 @@ interface KitRequest {
 }
 
 export function addressTexts(address: AddressText): string[] {
-  const {name, line1, line2, city, state, pin, phone} = address;
-  return [name, line1, line2, city, state, pin, phone];
+  return ADDRESS_FIELDS.map(field => address[field]);
 }
 
 /** The seller's and the customer's words that this label prints. */
@@ -33,11 +35,20 @@ export function labelTexts(label: Label): string[] {
     : [...addressTexts(label.snapshot), label.orderRef ?? '', label.note ?? ''];
 }
 
+/** The words that decide which fonts a kit opens. */
+export function kitTexts(
+  labels: readonly Label[],
+  {from}: LabelOptions,
+): string[] {
+  return labels.flatMap(labelTexts).concat(from ? addressTexts(from) : []);
+}
+
 /** The kit serves these labels only, since it opens just the fonts they need. */
 export async function loadLabelKit(request: KitRequest): Promise<LabelKit> {
   const {labels, options, fontSource, pinDirectory} = request;
-  const fromTexts = options.from ? addressTexts(options.from) : [];
-  const texts = labels.flatMap(labelTexts).concat(fromTexts);
-  const typesetter = await loadTypesetter(fontSource, texts);
+  const typesetter = await loadTypesetter(
+    fontSource,
+    kitTexts(labels, options),
+  );
   return {typesetter, options, pinDirectory};
 }

@@ -3,8 +3,8 @@ import {cellBox, cellCount} from '@/entities/sheet/model/cells';
 import {applyCorrection} from '@/entities/sheet/model/correction';
 import {printablePart} from '@/entities/sheet/model/inkArea';
 import {
+  cellOfLabel,
   labelsOnPage,
-  nextFreeCell,
   pageCount,
   type Placement,
 } from '@/entities/sheet/model/placement';
@@ -38,7 +38,7 @@ export interface JobPage {
   labels: PageLabel[];
 }
 
-function placementOf({sheet, start, labels}: SheetJob): Placement {
+export function placementOf({sheet, start, labels}: SheetJob): Placement {
   return {
     labelCount: labels.length,
     cellsPerPage: cellCount(sheet),
@@ -93,6 +93,6 @@ export function drawJobLabel(
   index: number,
   kit: LabelKit,
 ): DrawnLabel {
-  const cell = nextFreeCell({...placementOf(job), labelCount: index});
+  const cell = cellOfLabel(placementOf(job), index);
   return drawInCell(label, job.sheet, cellBox(job.sheet, cell), kit);
 }

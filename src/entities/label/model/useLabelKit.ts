@@ -4,12 +4,7 @@ import {useDevice} from '@/shared/device/device';
 import {familiesFor} from '@/shared/drawing/text/scripts';
 import type {Typesetter} from '@/shared/drawing/text/typesetter';
 import type {Label, LabelOptions} from './label';
-import {
-  addressTexts,
-  labelTexts,
-  loadLabelKit,
-  type LabelKit,
-} from './labelKit';
+import {kitTexts, loadLabelKit, type LabelKit} from './labelKit';
 
 export type KitState =
   | {status: 'loading'}
@@ -40,11 +35,7 @@ export function useLabelKit(
   const loadKit = useLoadKit();
   const pinDirectory = usePinDirectory();
   const [opened, setOpened] = useState<Opened | null>(null);
-  const fromTexts = options.from ? addressTexts(options.from) : [];
-  const fonts = familiesFor([
-    ...labels.flatMap(labelTexts),
-    ...fromTexts,
-  ]).join();
+  const fonts = familiesFor(kitTexts(labels, options)).join();
   const isLoading = opened?.fonts !== fonts;
 
   const load = useEffectEvent(() => loadKit(labels, options));

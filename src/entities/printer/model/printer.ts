@@ -1,4 +1,5 @@
 import type {Size} from '@/shared/drawing/drawing';
+import type {Limits} from '@/shared/lib/numbers';
 
 export const PRINTER_KINDS = ['receipt58', 'receipt80', 'labelRoll'] as const;
 export type PrinterKind = (typeof PRINTER_KINDS)[number];
@@ -28,14 +29,13 @@ export const ROLL_SIZES = [
 ] as const satisfies Size[];
 
 /** The widest is what the head of a four-inch printer covers. */
-export const ROLL_LIMITS: Record<keyof LabelRoll, {min: number; max: number}> =
-  {
-    widthMm: {min: 20, max: 108},
-    heightMm: {min: 15, max: 300},
-    gapMm: {min: 0, max: 10},
-    offsetXmm: {min: -5, max: 5},
-    offsetYmm: {min: -5, max: 5},
-  };
+export const ROLL_LIMITS: Record<keyof LabelRoll, Limits> = {
+  widthMm: {min: 20, max: 108},
+  heightMm: {min: 15, max: 300},
+  gapMm: {min: 0, max: 10},
+  offsetXmm: {min: -5, max: 5},
+  offsetYmm: {min: -5, max: 5},
+};
 
 export interface PrinterSetup {
   kind: PrinterKind;

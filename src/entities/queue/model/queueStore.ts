@@ -108,13 +108,11 @@ export function createQueue(database: Database): Queue {
   }
 
   function setCopies(ids: readonly string[], copies: number): void {
-    const unchanged = new Set(
-      rows().flatMap(row => (row.copies === copies ? row.id : [])),
+    const chosen = new Set(ids);
+    const changing = rows().filter(
+      row => chosen.has(row.id) && row.copies !== copies,
     );
-    change(
-      ids.filter(id => !unchanged.has(id)),
-      {copies, copiesLeft: undefined},
-    );
+    put(changing.map(row => ({...row, copies, copiesLeft: undefined})));
   }
 
   function markWaiting(copiesLeftById: ReadonlyMap<string, number>): void {

@@ -34,6 +34,7 @@ export function useAddToQueue(): (
         message: t('queue.alreadyThere', named(repeats)),
         confirmLabel: t('queue.addAgain'),
       }));
+    // Without their ids, which belong to the list that they come from.
     const newRows = rows.map(({label, copies}) => ({label, copies}));
     if (isWanted && (await save(() => queue.addRows(newRows)))) {
       toast(t('queue.added', named(labels)));

@@ -1,3 +1,4 @@
+import type {Limits} from '@/shared/lib/numbers';
 import {gridBox} from './cells';
 import {roundTo} from './millimetres';
 import {
@@ -16,7 +17,7 @@ const PAGE_SIDE = {min: 25, max: MAX_PAGE_MM};
 const LABEL_SIDE = {min: 8, max: MAX_PAGE_MM};
 const SPACE = {min: 0, max: MAX_PAGE_MM};
 
-export const MEASURE_LIMITS: Record<Measure, {min: number; max: number}> = {
+export const MEASURE_LIMITS: Record<Measure, Limits> = {
   pageWmm: PAGE_SIDE,
   pageHmm: PAGE_SIDE,
   cols: {min: 1, max: 15},

@@ -22,20 +22,44 @@ export function pageCount(placement: Placement): number {
     : Math.ceil((startCell - 1 + labelCount) / cellsPerPage);
 }
 
-/** Pages count from 0. The work is that of one page, however long the run. */
-export function labelsOnPage(
+/** From the first label's index up to, but not including, the end. */
+export interface LabelRange {
+  first: number;
+  end: number;
+}
+
+/** The labels that land on a page. Pages count from 0. */
+export function rangeOnPage(
   {labelCount, cellsPerPage, startCell}: Placement,
   pageIndex: number,
-): PlacedLabel[] {
+): LabelRange {
   const indexOfFirstCell = pageIndex * cellsPerPage - (startCell - 1);
-  return Array.from({length: cellsPerPage}, (_, step) => ({
-    labelIndex: indexOfFirstCell + step,
-    cell: step + 1,
-  })).filter(({labelIndex}) => labelIndex >= 0 && labelIndex < labelCount);
+  return {
+    first: Math.max(indexOfFirstCell, 0),
+    end: Math.min(indexOfFirstCell + cellsPerPage, labelCount),
+  };
+}
+
+export function cellOfLabel(
+  {cellsPerPage, startCell}: Placement,
+  labelIndex: number,
+): number {
+  return ((startCell - 1 + labelIndex) % cellsPerPage) + 1;
+}
+
+/** The work is that of one page, however long the run. */
+export function labelsOnPage(
+  placement: Placement,
+  pageIndex: number,
+): PlacedLabel[] {
+  const {first, end} = rangeOnPage(placement, pageIndex);
+  return Array.from({length: end - first}, (_, step) => ({
+    labelIndex: first + step,
+    cell: cellOfLabel(placement, first + step),
+  }));
 }
 
 /** Where the next print starts: 1 when this one fills its last sheet. */
 export function nextFreeCell(placement: Placement): number {
-  const {labelCount, cellsPerPage, startCell} = placement;
-  return ((startCell - 1 + labelCount) % cellsPerPage) + 1;
+  return cellOfLabel(placement, placement.labelCount);
 }

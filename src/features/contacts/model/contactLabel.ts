@@ -8,15 +8,12 @@ import {checkAddress} from '@/entities/address/model/checkAddress';
 import type {PinDirectory} from '@/entities/address/model/pinDirectory';
 import {splitAddress} from '@/entities/address/model/split/splitAddress';
 import type {AddressLabel} from '@/entities/label/model/label';
-import type {Contact, PostalAddress} from '@/shared/device/contacts';
+import {
+  postalText,
+  type Contact,
+  type PostalAddress,
+} from '@/shared/device/contacts';
 import {joinFilled} from '@/shared/lib/format';
-
-export function postalText(
-  {street, city, state, postcode}: PostalAddress,
-  separator: string,
-): string {
-  return joinFilled([street, city, state, postcode], separator);
-}
 
 /** A contact's address goes through the same splitting and doubts as a pasted one. */
 export function contactLabel(

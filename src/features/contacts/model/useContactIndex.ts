@@ -1,12 +1,11 @@
 import {useEffect, useState} from 'react';
-import type {Contact} from '@/shared/device/contacts';
+import {postalText, type Contact} from '@/shared/device/contacts';
 import {useDevice} from '@/shared/device/device';
 import {
   alphabetical,
   indexForSearch,
   type SearchIndex,
 } from '@/shared/lib/search';
-import {postalText} from './contactLabel';
 
 const NOT_DIGITS = /\D/g;
 

@@ -1,7 +1,11 @@
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {usePinDirectory} from '@/entities/address/model/pinDirectoryContext';
-import type {Contact, PostalAddress} from '@/shared/device/contacts';
+import {
+  postalText,
+  type Contact,
+  type PostalAddress,
+} from '@/shared/device/contacts';
 import {joinFilled} from '@/shared/lib/format';
 import type {SearchIndex} from '@/shared/lib/search';
 import {useSearch} from '@/shared/lib/useSearch';
@@ -12,7 +16,7 @@ import {ListRow} from '@/shared/ui/ListRow';
 import {Screen} from '@/shared/ui/Screen';
 import {SearchField} from '@/shared/ui/SearchField';
 import {SearchResults} from '@/shared/ui/SearchResults';
-import {contactLabel, postalText} from '../model/contactLabel';
+import {contactLabel} from '../model/contactLabel';
 
 export function ContactList({index}: {index: SearchIndex<Contact>}): ReactNode {
   const {t} = useTranslation();

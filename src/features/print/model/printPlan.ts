@@ -4,6 +4,7 @@ import type {DrawnLabel} from '@/entities/label/model/labelWarning';
 import {
   countJobPages,
   drawJobLabel,
+  placementOf,
   type SheetJob,
 } from '@/entities/label/model/sheetJob';
 import type {Printer} from '@/entities/printer/model/printer';
@@ -13,7 +14,11 @@ import {
 } from '@/entities/printer/model/printerLabel';
 import {copiesToPrint, type QueueRow} from '@/entities/queue/model/queueRow';
 import {cellCount} from '@/entities/sheet/model/cells';
-import {nextFreeCell} from '@/entities/sheet/model/placement';
+import {
+  cellOfLabel,
+  rangeOnPage,
+  type LabelRange,
+} from '@/entities/sheet/model/placement';
 import {isStickerSized} from '@/entities/sheet/model/stickerSize';
 
 /** A longer PDF could run a cheap phone out of memory. */
@@ -37,12 +42,6 @@ export type PrintPlan = Stock & Load;
 export type SheetPlan = Extract<PrintPlan, {kind: 'sheet'}>;
 export type PrinterPlan = Extract<PrintPlan, {kind: 'printer'}>;
 
-/** From the first label's index up to, but not including, the end. */
-export interface LabelRange {
-  first: number;
-  end: number;
-}
-
 export function isStickerStock(stock: Stock): boolean {
   return stock.kind === 'sheet'
     ? isStickerSized(stock.sheet.labelWmm, stock.sheet.labelHmm)
@@ -64,25 +63,9 @@ export function planPrint(stock: Stock, rows: readonly QueueRow[]): PrintPlan {
   };
 }
 
-/** The labels that land on one page of a sheet. */
-export function rangeOnPage(
-  {sheet, start, labels}: SheetJob,
-  pageIndex: number,
-): LabelRange {
-  const first = pageIndex * cellCount(sheet) - (start - 1);
-  return {
-    first: Math.max(first, 0),
-    end: Math.min(first + cellCount(sheet), labels.length),
-  };
-}
-
 /** Some of a job's labels, still in the cells that they had in the whole. */
 export function partOfJob(job: SheetJob, {first, end}: LabelRange): SheetJob {
-  const start = nextFreeCell({
-    labelCount: first,
-    cellsPerPage: cellCount(job.sheet),
-    startCell: job.start,
-  });
+  const start = cellOfLabel(placementOf(job), first);
   return {...job, start, labels: job.labels.slice(first, end)};
 }
 
@@ -110,7 +93,7 @@ export function dialogParts(
   const needsTrueSize = cellCount(job.sheet) > 1 && !job.cutLines;
   return shrinksLongJobs && needsTrueSize
     ? Array.from({length: countJobPages(job)}, (_, pageIndex) =>
-        rangeOnPage(job, pageIndex),
+        rangeOnPage(placementOf(job), pageIndex),
       )
     : [{first: 0, end: job.labels.length}];
 }

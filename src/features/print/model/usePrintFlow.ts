@@ -9,6 +9,7 @@ import {
   type Sending,
 } from '@/entities/printer/model/useBluetoothJob';
 import {useLabelOptions} from '@/entities/settings/model/useSettings';
+import type {LabelRange} from '@/entities/sheet/model/placement';
 import {useDevice} from '@/shared/device/device';
 import {useHoldShares} from '@/shared/device/ShareHold';
 import {useQuestion, type OpenQuestion} from '@/shared/lib/useQuestion';
@@ -17,7 +18,6 @@ import type {Concern} from './concerns';
 import {
   dialogParts,
   partOfJob,
-  type LabelRange,
   type PrinterPlan,
   type PrintPlan,
 } from './printPlan';

@@ -1,11 +1,13 @@
 import {useHistory} from '@/entities/history/model/useHistory';
+import {placementOf} from '@/entities/label/model/sheetJob';
 import {usePrinters} from '@/entities/printer/model/usePrinters';
 import type {QueueRow} from '@/entities/queue/model/queueRow';
 import {useQueue} from '@/entities/queue/model/useQueue';
+import {nextFreeCell, type LabelRange} from '@/entities/sheet/model/placement';
 import {useSheets} from '@/entities/sheet/model/useSheets';
 import {useSheetWords} from '@/entities/sheet/ui/useSheetWords';
 import {useSave} from '@/shared/storage/useSave';
-import {partOfJob, type LabelRange, type PrintPlan} from './printPlan';
+import type {PrintPlan} from './printPlan';
 
 /** How many copies of each row lie in a range of the plan. */
 function copiesIn(
@@ -54,7 +56,10 @@ export function useRecordPrinted(): (
       if (plan.kind === 'printer') {
         printers.save(plan.printer);
       } else if (!plan.cutLines) {
-        sheets.setNextCell(plan.sheet.id, partOfJob(plan, rest).start);
+        sheets.setNextCell(
+          plan.sheet.id,
+          nextFreeCell({...placementOf(plan), labelCount: range.end}),
+        );
       }
     });
     return isSaved ? finishedIds : null;

@@ -1,16 +1,17 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {countJobPages} from '@/entities/label/model/sheetJob';
+import {countJobPages, placementOf} from '@/entities/label/model/sheetJob';
 import {WithLabelKit} from '@/entities/label/ui/WithLabelKit';
 import {useLabelOptions} from '@/entities/settings/model/useSettings';
 import {cellCount} from '@/entities/sheet/model/cells';
+import {rangeOnPage} from '@/entities/sheet/model/placement';
 import {GAP, MIN_TOUCH} from '@/shared/theme/metrics';
 import {Button} from '@/shared/ui/Button';
 import {Text} from '@/shared/ui/Text';
 import {Touchable} from '@/shared/ui/Touchable';
 import {useWidth} from '@/shared/ui/useWidth';
-import {rangeOnPage, type SheetPlan} from '../model/printPlan';
+import type {SheetPlan} from '../model/printPlan';
 import {Pager} from './Pager';
 import {SheetPage} from './SheetPage';
 import {StartPanel} from './StartPanel';
@@ -35,7 +36,7 @@ export function SheetPreview({plan, onStartAt, onZoom}: Props): ReactNode {
   const {sheet, start} = plan;
   const total = countJobPages(plan);
   const pageIndex = Math.min(turnedTo, total - 1);
-  const {first, end} = rangeOnPage(plan, pageIndex);
+  const {first, end} = rangeOnPage(placementOf(plan), pageIndex);
   const dpPerMm = Math.min(
     roomDp / sheet.pageWmm,
     MAX_PAGE_HEIGHT_DP / sheet.pageHmm,

@@ -1,4 +1,5 @@
 import type {Size} from '@/shared/drawing/drawing';
+import {clamp} from '@/shared/lib/numbers';
 import type {PtRange} from './fitting';
 
 export const MIN_ADDRESS_PT = 7;
@@ -56,7 +57,7 @@ function limitedBy(room: Size, share: {width: number; height: number}): number {
 }
 
 function largestPt(idealPt: number): number {
-  return Math.min(Math.max(idealPt, MIN_ADDRESS_PT), MAX_ADDRESS_PT);
+  return clamp(idealPt, {min: MIN_ADDRESS_PT, max: MAX_ADDRESS_PT});
 }
 
 function wideFormat(room: Size): LabelFormat {
