@@ -51,22 +51,22 @@ export function BottomPanel(props: Props): ReactNode {
   const {visible} = props;
   // All open panels are siblings in the portal's host, so their keys must differ.
   const id = useId();
-  const [state, setState] = useState({visible, mounted: visible, opening: 0});
+  const [state, setState] = useState({visible, leaving: false, opening: 0});
   if (visible !== state.visible) {
     setState({
       visible,
-      mounted: true,
+      leaving: !visible,
       opening: state.opening + (visible ? 1 : 0),
     });
   }
 
-  const leaving = state.mounted && !visible;
+  const {leaving} = state;
   useEffect(() => {
     if (!leaving) {
       return undefined;
     }
     const timer = setTimeout(
-      () => setState(last => ({...last, mounted: false})),
+      () => setState(last => ({...last, leaving: false})),
       SLIDE_MS,
     );
     return () => clearTimeout(timer);
@@ -76,7 +76,7 @@ export function BottomPanel(props: Props): ReactNode {
   useBackButton(visible, () => props.onClose?.());
 
   return (
-    state.mounted && (
+    (visible || leaving) && (
       <Portal>
         <SlidingPanel key={`${id}/${state.opening}`} {...props} />
       </Portal>

@@ -39,7 +39,9 @@ export function ToastProvider({children}: {children: ReactNode}): ReactNode {
     if (!toast) {
       return undefined;
     }
-    const timer = setTimeout(() => setToast(null), SHOWN_MS[toast.kind]);
+    // The timer may fire just after a newer toast has taken this one's place.
+    const hide = (): void => setToast(last => (last === toast ? null : last));
+    const timer = setTimeout(hide, SHOWN_MS[toast.kind]);
     return () => clearTimeout(timer);
   }, [toast]);
 
