@@ -1,5 +1,4 @@
 import type {TFunction} from 'i18next';
-import {groupDigits} from '@/shared/lib/format';
 import {MAX_FILE_MB, MAX_ROWS, type Refusal} from './file/refusal';
 
 const TITLES = {
@@ -20,7 +19,7 @@ export function describeRefusal(
     title: t(TITLES[cause]),
     text: t(`importing.refusals.${cause}`, {
       maxMb: MAX_FILE_MB,
-      maxRows: groupDigits(MAX_ROWS),
+      maxRows: MAX_ROWS,
       rowNumber,
     }),
   };

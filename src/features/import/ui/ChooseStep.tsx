@@ -1,7 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {groupDigits} from '@/shared/lib/format';
 import {GAP, GUTTER} from '@/shared/theme/metrics';
 import {Button} from '@/shared/ui/Button';
 import {Card} from '@/shared/ui/Card';
@@ -52,7 +51,7 @@ export function ChooseStep({onChooseFile}: {onChooseFile: Action}): ReactNode {
         </Card>
         <Text variant="caption" color="muted" centered>
           {t('importing.limits', {
-            maxRows: groupDigits(MAX_ROWS),
+            maxRows: MAX_ROWS,
             maxMb: MAX_FILE_MB,
           })}
         </Text>

@@ -1,7 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {groupDigits} from '@/shared/lib/format';
 import {GUTTER} from '@/shared/theme/metrics';
 import {ProgressBar} from '@/shared/ui/ProgressBar';
 import {Screen} from '@/shared/ui/Screen';
@@ -24,8 +23,8 @@ export function ProgressStep({done, total}: Props): ReactNode {
         </Text>
         <ProgressBar
           label={t('importing.progress', {
-            done: groupDigits(done),
-            total: groupDigits(total),
+            done,
+            total,
           })}
           done={done}
           total={total}

@@ -1,6 +1,5 @@
 import type {TFunction} from 'i18next';
 import {cleanField} from '@/entities/address/model/cleanText';
-import {groupDigits} from '@/shared/lib/format';
 import type {Failure} from '../model/orders/orderResult';
 
 const LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
@@ -29,9 +28,4 @@ export function describeFailure(failure: Failure, t: TFunction): string {
   return failure.reason === 'bad-pin'
     ? t('importing.failures.bad-pin', {pin: failure.pin})
     : t(`importing.failures.${failure.reason}`);
-}
-
-/** For a string that is plural by `count` and shows it as "2,000". */
-export function counted(count: number): {count: number; total: string} {
-  return {count, total: groupDigits(count)};
 }

@@ -3,7 +3,6 @@ import type {TFunction} from 'i18next';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useQueue} from '@/entities/queue/model/useQueue';
-import {groupDigits} from '@/shared/lib/format';
 import {useLeaveGuard} from '@/shared/navigation/useLeaveGuard';
 import {useSave} from '@/shared/storage/useSave';
 import {Button} from '@/shared/ui/Button';
@@ -21,7 +20,7 @@ import {
 
 function problemText(problem: NotesProblem, t: TFunction): string {
   return problem.kind === 'too-many'
-    ? t('notes.tooMany', {max: groupDigits(MAX_NOTES)})
+    ? t('notes.tooMany', {max: MAX_NOTES})
     : t('notes.lineTooLong', {line: problem.line, max: MAX_NOTE_LENGTH});
 }
 

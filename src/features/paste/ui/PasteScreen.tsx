@@ -2,7 +2,6 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {MAX_MESSAGE_LENGTH} from '@/entities/address/model/split/message';
-import {groupDigits} from '@/shared/lib/format';
 import type {ScreenProps} from '@/shared/navigation/screenProps';
 import {useStackNavigation} from '@/shared/navigation/useStackNavigation';
 import {Button} from '@/shared/ui/Button';
@@ -71,7 +70,7 @@ export function PasteScreen({route}: ScreenProps<'Paste'>): ReactNode {
                 : undefined
             }
             text={t(`paste.problem.${problem}`, {
-              max: groupDigits(MAX_MESSAGE_LENGTH),
+              max: MAX_MESSAGE_LENGTH,
             })}
           />
         ) : (

@@ -2,7 +2,6 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {BluetoothJobPanel} from '@/entities/printer/ui/BluetoothJobPanel';
-import {groupDigits} from '@/shared/lib/format';
 import type {ScreenProps} from '@/shared/navigation/screenProps';
 import {GAP} from '@/shared/theme/metrics';
 import {Button} from '@/shared/ui/Button';
@@ -78,7 +77,7 @@ export function PrintScreen({route}: ScreenProps<'Print'>): ReactNode {
         {isTooLong && (
           <Notice
             tone="danger"
-            text={t('print.tooLong', {max: groupDigits(MAX_LABELS_PER_PRINT)})}
+            text={t('print.tooLong', {max: MAX_LABELS_PER_PRINT})}
           />
         )}
         {count === 0 && plan.rejected > 0 && (

@@ -4,9 +4,10 @@ const en = {
   hint: 'Each line becomes one label, printed large.',
   add_one: 'Add {{count, number}} label',
   add_other: 'Add {{count, number}} labels',
-  tooMany: 'This list is too long. Add at most {{max}} lines at a time.',
+  tooMany:
+    'This list is too long. Add at most {{max, number}} lines at a time.',
   lineTooLong:
-    'Line {{line}} is too long. A label holds at most {{max}} letters.',
+    'Line {{line}} is too long. A label holds at most {{max, number}} letters.',
   editTitle: 'Edit item',
   text: 'Name or note',
   empty: 'Write a name or a note',
@@ -19,8 +20,9 @@ const hi: typeof en = {
   hint: 'हर लाइन का एक लेबल बनेगा, बड़े अक्षरों में।',
   add_one: '{{count, number}} लेबल जोड़ें',
   add_other: '{{count, number}} लेबल जोड़ें',
-  tooMany: 'लिस्ट बहुत लंबी है। एक बार में {{max}} लाइन तक जोड़ें।',
-  lineTooLong: 'लाइन {{line}} बहुत लंबी है। एक लेबल पर {{max}} अक्षर तक आते हैं।',
+  tooMany: 'लिस्ट बहुत लंबी है। एक बार में {{max, number}} लाइन तक जोड़ें।',
+  lineTooLong:
+    'लाइन {{line}} बहुत लंबी है। एक लेबल पर {{max, number}} अक्षर तक आते हैं।',
   editTitle: 'आइटम बदलें',
   text: 'नाम या नोट',
   empty: 'कोई नाम या नोट लिखें',

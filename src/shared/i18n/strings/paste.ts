@@ -13,7 +13,7 @@ const en = {
     'no-address':
       'No address found in this text. It needs a street, a town or a PIN code.',
     'too-long':
-      'This text is too long. Paste at most {{max}} characters at a time.',
+      'This text is too long. Paste at most {{max, number}} characters at a time.',
     'nothing-copied':
       'Nothing is copied. Copy the customer’s message first, or type it above.',
     'scan-failed':
@@ -40,7 +40,7 @@ const hi: typeof en = {
   fromClipboard: 'कॉपी किया मैसेज पेस्ट करें',
   problem: {
     'no-address': 'इसमें कोई पता नहीं मिला। गली, शहर या पिन कोड होना चाहिए।',
-    'too-long': 'यह बहुत लंबा है। एक बार में {{max}} अक्षर तक पेस्ट करें।',
+    'too-long': 'यह बहुत लंबा है। एक बार में {{max, number}} अक्षर तक पेस्ट करें।',
     'nothing-copied': 'कुछ कॉपी नहीं है। पहले ग्राहक का मैसेज कॉपी करें, या ऊपर लिखें।',
     'scan-failed': 'फ़ोटो पढ़ी नहीं जा सकी। फिर से स्कैन करें, या पता ऊपर लिखें।',
     'scan-empty':

@@ -25,7 +25,8 @@ const en = {
     'These stickers are too small for addresses. {{count, number}} addresses will stay in the queue.',
   itemsAlone_one: 'Print {{count, number}} item only',
   itemsAlone_other: 'Print {{count, number}} items only',
-  tooLong: 'One print holds at most {{max}} labels. Go back and select fewer.',
+  tooLong:
+    'One print holds at most {{max, number}} labels. Go back and select fewer.',
   emptyTitle: 'Nothing to print on this',
   emptyText: 'Choose a larger label above.',
   checking: 'Checking label {{number}} of {{total}}',
@@ -108,7 +109,7 @@ const hi: typeof en = {
     'ये स्टिकर पते के लिए बहुत छोटे हैं। {{count, number}} पते प्रिंट लिस्ट में ही रहेंगे।',
   itemsAlone_one: 'सिर्फ़ {{count, number}} आइटम प्रिंट करें',
   itemsAlone_other: 'सिर्फ़ {{count, number}} आइटम प्रिंट करें',
-  tooLong: 'एक बार में {{max}} लेबल तक छप सकते हैं। वापस जाकर कम लेबल चुनें।',
+  tooLong: 'एक बार में {{max, number}} लेबल तक छप सकते हैं। वापस जाकर कम लेबल चुनें।',
   emptyTitle: 'इस पर छापने को कुछ नहीं',
   emptyText: 'ऊपर से कोई बड़ा लेबल चुनें।',
   checking: 'लेबल {{number}} / {{total}} की जाँच',

@@ -9,7 +9,6 @@ import type {Action} from '@/shared/ui/Touchable';
 import type {ImportPlan} from '../../model/importStep';
 import type {OrderList} from '../../model/orders/readOrders';
 import {useCheckStep} from '../../model/useCheckStep';
-import {counted} from '../importWords';
 import {FieldList} from './FieldList';
 import {FileCard} from './FileCard';
 import {Preview} from './Preview';
@@ -49,7 +48,7 @@ export function CheckStep({
       <Button
         label={
           orderCount > 0
-            ? t('importing.import', counted(orderCount))
+            ? t('importing.import', {count: orderCount})
             : t('importing.title')
         }
         icon="tray-arrow-down"

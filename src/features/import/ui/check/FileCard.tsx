@@ -11,7 +11,6 @@ import {Text} from '@/shared/ui/Text';
 import type {Action} from '@/shared/ui/Touchable';
 import type {ImportPlan} from '../../model/importStep';
 import type {OrderTab} from '../../model/openOrderFile';
-import {counted} from '../importWords';
 import {ChoiceRow} from './ChoiceRow';
 import {ValueRow} from './ValueRow';
 
@@ -72,7 +71,7 @@ function TabChooser({plan, onChooseTab}: TabProps): ReactNode {
               role="radio"
               checked={tab === plan.tab}
               title={tab.table.tabName}
-              detail={t('importing.rows', counted(tab.table.rows.length))}
+              detail={t('importing.rows', {count: tab.table.rows.length})}
               onPress={() => {
                 setIsOpen(false);
                 onChooseTab(tab);

@@ -9,7 +9,6 @@ import {Screen, screenContent} from '@/shared/ui/Screen';
 import {SectionTitle} from '@/shared/ui/SectionTitle';
 import type {ImportOutcome} from '../../model/importOutcome';
 import {useResultStep} from '../../model/useResultStep';
-import {counted} from '../importWords';
 import {FailedRow} from './FailedRow';
 
 interface Props {
@@ -37,7 +36,7 @@ export function ResultStep({outcome, onCheckColumns}: Props): ReactNode {
         <EmptyState
           icon="check-bold"
           tone="success"
-          title={t('importing.added', counted(addedIds.size))}
+          title={t('importing.added', {count: addedIds.size})}
           text={t(
             savedToBook ? 'importing.inQueueAndBook' : 'importing.inQueue',
           )}
@@ -58,21 +57,21 @@ export function ResultStep({outcome, onCheckColumns}: Props): ReactNode {
       {toCheckCount > 0 && (
         <Notice
           tone="doubt"
-          text={t('importing.needCheck', counted(toCheckCount))}
+          text={t('importing.needCheck', {count: toCheckCount})}
           action={{label: t('importing.review'), onPress: review}}
         />
       )}
       {repeatCount > 0 && (
         <Notice
           tone="doubt"
-          text={t('importing.repeats', counted(repeatCount))}
+          text={t('importing.repeats', {count: repeatCount})}
           action={{label: t('importing.removeRepeats'), onPress: removeRepeats}}
         />
       )}
       {failures.length > 0 && (
         <SectionTitle>
           {toMendCount > 0
-            ? t('importing.failed', counted(toMendCount))
+            ? t('importing.failed', {count: toMendCount})
             : t('importing.allFixed')}
         </SectionTitle>
       )}
