@@ -26,7 +26,6 @@ async function setUp(kind: PrinterKind = 'receipt58', slow = false) {
     ...NEARBY_PRINTERS[0],
     roll,
     slow,
-    lastUsed: '',
   };
   const bluetooth = createBluetoothPrinterStandIn();
   const kit = await kitFor(LABELS);

@@ -51,6 +51,9 @@ export interface Printer extends PrinterSetup {
   /** The Bluetooth address on Android. iOS gives an id that only this phone knows. */
   id: string;
   name: string;
+}
+
+export interface SavedPrinter extends Printer {
   /** ISO time. */
   lastUsed: string;
 }

@@ -7,15 +7,16 @@ import {
   ROLL_LIMITS,
   type LabelRoll,
   type Printer,
+  type SavedPrinter,
 } from './printer';
 
 export const MAX_PRINTER_NAME_LENGTH = 40;
 
 export interface Printers {
   /** The one used last comes first. */
-  store: StoreApi<readonly Printer[]>;
+  store: StoreApi<readonly SavedPrinter[]>;
   /** Adds or updates a printer, as used just now. */
-  save: (printer: Omit<Printer, 'lastUsed'>) => void;
+  save: (printer: Printer) => void;
   remove: (id: string) => void;
 }
 
@@ -23,7 +24,7 @@ function rollMeasure(name: keyof LabelRoll): v.GenericSchema<number> {
   return numberWithin(ROLL_LIMITS[name]);
 }
 
-const printerSchema: v.GenericSchema<Printer> = v.object({
+const printerSchema: v.GenericSchema<SavedPrinter> = v.object({
   id: v.string(),
   name: v.string(),
   kind: v.picklist(PRINTER_KINDS),
@@ -40,14 +41,15 @@ const printerSchema: v.GenericSchema<Printer> = v.object({
 });
 
 export function createPrinters(database: Database): Printers {
-  const {store, put, remove} = database.collection<Printer, readonly Printer[]>(
-    {
-      name: 'printers',
-      schema: printerSchema,
-      toState: printers =>
-        printers.sort((a, b) => b.lastUsed.localeCompare(a.lastUsed)),
-    },
-  );
+  const {store, put, remove} = database.collection<
+    SavedPrinter,
+    readonly SavedPrinter[]
+  >({
+    name: 'printers',
+    schema: printerSchema,
+    toState: printers =>
+      printers.sort((a, b) => b.lastUsed.localeCompare(a.lastUsed)),
+  });
 
   return {
     store,

@@ -66,5 +66,5 @@ export function printerOf(id: string, values: PrinterValues): Printer {
     values.kind === 'labelRoll'
       ? perMeasure(measure => parseDecimal(values.roll[measure]))
       : defaultSetup(values.kind).roll;
-  return {...values, id, roll, lastUsed: new Date().toISOString()};
+  return {...values, id, roll};
 }
