@@ -16,6 +16,7 @@ import {
   looksLikePhone,
   looksLikeReference,
 } from '../cellKinds';
+import {columnCells} from '../file/grid';
 import type {Table} from './findTable';
 import {COURIERS} from './headerWords';
 import {isMarked, readHeader, type Header} from './readHeader';
@@ -135,18 +136,14 @@ function holdsCodAmount(header: Header, values: string[]): boolean {
   );
 }
 
-function filledCellsOf({rows}: Table, index: number): string[] {
-  return rows.map(({cells}) => cells[index] ?? '').filter(Boolean);
-}
-
 export function sampleOf(table: Table, index: number): string[] {
-  return filledCellsOf(table, index).slice(0, SAMPLE_SIZE);
+  return columnCells(table.rows, index).slice(0, SAMPLE_SIZE);
 }
 
 export function describeColumns(table: Table): Column[] {
   return table.headers.map((text, index) => {
     const header = readHeader(text);
-    const cells = filledCellsOf(table, index);
+    const cells = columnCells(table.rows, index);
     const values = [...new Set(cells)];
     const sample = cells.slice(0, SAMPLE_SIZE);
     const field = holdsCodAmount(header, values)

@@ -45,3 +45,8 @@ export function toRow(number: number, rawCells: string[]): Row | null {
 export function filledCells({cells}: Row): string[] {
   return cells.filter(Boolean);
 }
+
+/** The filled cells of one column. */
+export function columnCells(rows: Row[], index: number): string[] {
+  return rows.map(({cells}) => cells[index] ?? '').filter(Boolean);
+}

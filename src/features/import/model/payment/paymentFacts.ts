@@ -1,6 +1,7 @@
 import type {FieldColumns} from '@/entities/column-mapping/model/columnMapping';
 import {hasDigit} from '../cellKinds';
 import {isMarked, readHeader, type Header} from '../columns/readHeader';
+import {columnCells} from '../file/grid';
 import type {Order} from '../orders/groupOrders';
 import {COD_WORDS, readPaymentWords, YES} from './paymentWords';
 import type {Amount, PaymentFacts} from './readPayment';
@@ -20,13 +21,9 @@ interface AmountColumn extends MoneyColumn {
 
 const AROUND_AMOUNT = /^[\s.:(-]+|\)$/g;
 
-function cellsOf({rows}: Order, {index}: MoneyColumn): string[] {
-  return rows.map(row => row.cells[index] ?? '').filter(Boolean);
-}
-
 /** Reads "1450", and "COD 1450" too. */
 function amountsOf(order: Order, column: MoneyColumn): (number | null)[] {
-  return cellsOf(order, column)
+  return columnCells(order.rows, column.index)
     .filter(cell => hasDigit(cell) && !YES.test(cell))
     .filter(cell => !column.holdsModes || COD_WORDS.test(cell))
     .map(cell =>
@@ -110,7 +107,7 @@ export function createPaymentFacts(
     const orderTotal = firstAmount(order, totalColumns);
     return {
       words: dueColumns.flatMap(column =>
-        cellsOf(order, column).flatMap(cell =>
+        columnCells(order.rows, column.index).flatMap(cell =>
           readPaymentWords(cell, column.header),
         ),
       ),
