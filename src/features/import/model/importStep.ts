@@ -9,6 +9,7 @@ export interface ImportPlan {
   tabs: OrderTab[];
   tab: OrderTab;
   mapping: ColumnMapping;
+  leaveOutCancelled: boolean;
   saveToBook: boolean;
 }
 

@@ -22,7 +22,14 @@ export function usePickOrderFile(): () => Promise<ImportStep | null> {
     const {tabs, likeliest: tab, hasAddresses} = file;
     const remembered = mappings.find(tab.table.headers);
     const mapping = remembered ?? tab.suggested;
-    const plan = {fileName, tabs, tab, mapping, saveToBook: false};
+    const plan = {
+      fileName,
+      tabs,
+      tab,
+      mapping,
+      leaveOutCancelled: true,
+      saveToBook: false,
+    };
     return hasAddresses || remembered
       ? {name: 'check', plan}
       : {name: 'refused', refusal: refuse('no-addresses'), plan};

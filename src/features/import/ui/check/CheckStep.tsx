@@ -30,9 +30,11 @@ export function CheckStep({
   const {
     list,
     preview,
+    cancelledCount,
     hasSomethingToPrint,
     setMapping,
     setTab,
+    setLeaveOutCancelled,
     setSaveToBook,
   } = useCheckStep(plan, onChange);
   const {tab, mapping} = plan;
@@ -61,9 +63,15 @@ export function CheckStep({
   return (
     <Screen title={t('importing.title')} footer={footer}>
       <FileCard plan={plan} onChooseFile={onChooseFile} onChooseTab={setTab} />
-      {orderCount > 0 ? (
-        <Preview results={preview} />
-      ) : (
+      {cancelledCount > 0 && (
+        <SwitchRow
+          label={t('importing.leaveOutCancelled', {count: cancelledCount})}
+          value={plan.leaveOutCancelled}
+          onChange={setLeaveOutCancelled}
+        />
+      )}
+      {orderCount > 0 && <Preview results={preview} />}
+      {!hasSomethingToPrint && (
         <Notice text={t('importing.needsAddressColumn')} />
       )}
       <SectionTitle>{t('importing.columns')}</SectionTitle>
