@@ -19,6 +19,7 @@ it.each([
   ['bars', CLEAN.replaceAll(',', '|')],
   ['a line that names the separator', `sep=;\n${CLEAN.replaceAll(',', ';')}`],
   ['spaces before quoted cells', CLEAN.replace(/,([^,\n]+)/g, ', "$1"')],
+  ['a million empty rows below', CLEAN + '\n,,,,'.repeat(1_000_000)],
   ['Windows line ends', CLEAN.replaceAll('\n', '\r\n')],
   ['old Mac line ends', CLEAN.replaceAll('\n', '\r')],
 ])('reads text with %s', async (_, text) => {

@@ -13,6 +13,8 @@ const LINE_BREAK = /\r\r?\n|\r/g;
 const SPACE_BEFORE_QUOTE = /([,;]) +"(?!")/g;
 /** Excel obeys this first line and does not show it as a row. */
 const SEPARATOR_HINT = /^"?sep=(.)"?\n/i;
+/** Excel saves up to a million empty rows below a formatted column. */
+const UP_TO_LAST_FILLED_ROW = /^[^]*[^\s,;|].*/;
 
 /**
  * Papa's own guess counts commas, which addresses are full of. The right
@@ -94,7 +96,7 @@ function parseEitherWay(text: string, separator: string): Parsed {
 
 /** Reads CSV and its relatives with tabs, semicolons or bars. */
 export function readSeparatedText(rawText: string): Grids | Refusal {
-  const text = rawText
+  const text = (UP_TO_LAST_FILLED_ROW.exec(rawText)?.[0] ?? '')
     .replace(LINE_BREAK, '\n')
     .replace(SPACE_BEFORE_QUOTE, '$1"');
   const separator = SEPARATOR_HINT.exec(text)?.[1] ?? findSeparator(text);
