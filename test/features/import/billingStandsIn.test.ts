@@ -27,3 +27,22 @@ it('never puts the buyer’s PIN on the receiver’s street', async () => {
 
   expect(result).toMatchObject({labels: [], failures: [[2, 'no-pin']]});
 });
+
+it('reads "Billing Code" and "Shipping Code" as the two PINs', async () => {
+  const {addresses} = await readLines(
+    TWO_SIDES.replaceAll('PIN', 'Code'),
+    `${BINA_ROW},${ASHA_ROW}`,
+    `${BINA_ROW},,,,,`,
+  );
+
+  expect(addresses).toEqual([ASHA, BINA]);
+});
+
+it('does not take a shipping method’s code for the PIN', async () => {
+  const {addresses} = await readLines(
+    `${HEADER},Shipping Code`,
+    `${ASHA_ROW},flat_rate`,
+  );
+
+  expect(addresses).toEqual([ASHA]);
+});

@@ -19,6 +19,7 @@ it.each([
   ['COD Amount', '1449.60'],
   ['Payment', 'COD 1450'],
   ['Payment,Total', 'Cash on delivery,1450'],
+  ['Payment,Total Cost', 'COD,1450'],
   ['भुगतान,रकम', 'कैश ऑन डिलीवरी,१४५०'],
   ['COD,Amount', 'Yes,1450'],
   ['COD,Amount', '1,1450'],

@@ -14,6 +14,7 @@ import {
   looksLikeAddress,
   looksLikeName,
   looksLikePhone,
+  looksLikePin,
   looksLikeReference,
 } from '../cellKinds';
 import {columnCells} from '../file/grid';
@@ -106,12 +107,19 @@ function likelyTopics(header: Header): ImportField[] {
     // "Building name", "Courier name"
     name: isPlaceName || isCourier,
     company: isCourier,
-    // "Customer ID"
-    phone: isOnlyParty && isMarked(header, 'identifier'),
     // "Payment reference"
     orderRef: topics.length > 1 && !topics.includes('name'),
   };
   return topics.filter(topic => !seeming[topic]);
+}
+
+/** "Billing Code" and "Shipping Code" are PINs only if their cells say so. */
+function isPinCalledCode(header: Header, sample: string[]): boolean {
+  return (
+    (header.party === 'billing' || header.party === 'receiver') &&
+    header.words.includes('code') &&
+    mostly(sample, looksLikePin)
+  );
 }
 
 function findField(header: Header, sample: string[]): ImportField | undefined {
@@ -120,6 +128,10 @@ function findField(header: Header, sample: string[]): ImportField | undefined {
     return header.isOnlyParty
       ? undefined
       : topics.slice(0, 1).find(isAddressField);
+  }
+  // "Customer ID" is no name, address or phone, whatever its cells look like.
+  if (header.isOnlyParty && isMarked(header, 'identifier')) {
+    return isPinCalledCode(header, sample) ? 'pin' : undefined;
   }
   return (
     topics.find(topic => mostly(sample, SUITS[topic])) ??

@@ -64,7 +64,9 @@ export const TOPIC_WORDS: [ImportField, ReadonlySet<string>][] = [
   ['advance', words('advance paid received jama एडवांस जमा')],
   [
     'total',
-    words('total amount amt value price payable rs rakam रकम राशि कुल कीमत'),
+    words(
+      'total totalcost amount amt value price payable rs rakam रकम राशि कुल कीमत',
+    ),
   ],
   ['payment', words('payment pay financial cod prepaid paid भुगतान पेमेंट')],
   ['orderRef', words('order invoice billno ref reference ऑर्डर आर्डर')],
@@ -121,7 +123,7 @@ export const MARKS = {
   courier: words('courier carrier transport transporter logistics partner'),
   cod: words('cod vpp collect collectible collectable'),
   wholeOrder: words('order grand outstanding'),
-  sum: words('total payable net final invoice कुल'),
+  sum: words('total totalcost payable net final invoice कुल'),
   price: words('price कीमत'),
   quantity: words('quantity qty pcs मात्रा'),
 };
