@@ -25,6 +25,11 @@ it.each([
   ['COD,Amount', '1,1450'],
   ['Payment,Total,Advance', 'COD,2000,550'],
   ['Payment,Total,Balance', 'COD,2000,1450'],
+  ['Payment,Total,Adv', 'COD,2000,550'],
+  ['Payment,Total,Bal', 'COD,2000,1450'],
+  ['Payment,Total,Pending Amount', 'COD,2000,1450'],
+  ['Payment,Total,Days Pending', 'COD,1450,3'],
+  ['Payment,Total,Outstanding', 'PPCOD,2000,1450'],
 ])('collects ₹1,450 where "%s" is %s', async (headers, cells) => {
   expect(await paymentOf(headers, cells)).toEqual(cod(1450));
 });

@@ -15,6 +15,8 @@ it.each([
     'under a letterhead',
     `Neel Weaves\nPIN,342003,Phone,9314520678\n\n${HEADER}`,
   ],
+  ['in two rows', 'Name,Delivery,,,Phone\n,Address,City,PIN,'],
+  ['in two languages', `${HEADER}\nनाम,पता,शहर,पिन,फ़ोन`],
   ['left out', ''],
   ['left out, under a title', 'Diwali orders'],
 ])('copes with headers %s', async (_, top) => {
@@ -40,6 +42,8 @@ it.each([
 it.each([
   ['Product Name', 'Silk Saree'],
   ['Father Name', 'Mohan Rao'],
+  ['Employee Name', 'Mohan Rao'],
+  ['Permanent Address', '9 Bapu Bazaar Jodhpur'],
   ['Email Address', 'asha@example.com'],
   ['Address Type', 'Home'],
   ['Address ID', '55123'],
@@ -81,6 +85,57 @@ it('tells goods and order numbers from the address with no header', async () => 
   );
 
   expect(result).toMatchObject(BOTH);
+});
+
+it('does not take goods for the name when they come first', async () => {
+  const result = await readLines(
+    `Silk Saree,${ASHA_ROW}`,
+    `Wall Hanging,${BINA_ROW}`,
+  );
+
+  expect(result).toMatchObject(BOTH);
+});
+
+it('does not take the shop’s branch for the town', async () => {
+  const result = await readLines(
+    'Branch,Name,Address,PIN,Phone',
+    'Chennai,Asha Rao,"12 MG Road, Pune",411001,9822014563',
+    'Chennai,Bina Shah,"4 Station Road, Jaipur",302003,8130276541',
+  );
+
+  expect(result).toMatchObject(BOTH);
+});
+
+it('sends a gift to the employee at the current address', async () => {
+  const {addresses} = await readLines(
+    'Manager Name,Employee Name,Current Address,Current City,Current PIN,Phone,Permanent Address,Permanent PIN',
+    `Mohan Rao,${ASHA_ROW},9 Bapu Bazaar,342003`,
+  );
+
+  expect(addresses).toEqual([ASHA]);
+});
+
+it('reads a header whose upper row names most of the columns', async () => {
+  const result = await readLines(
+    'Order No,Name,Address,,,Phone,COD Amt',
+    ',,Street,City,PIN,,',
+    `7,${ASHA_ROW},1450`,
+  );
+
+  expect(result).toMatchObject({
+    parcels: [{snapshot: ASHA, orderRef: '7', payment: {rupees: 1450}}],
+    failures: [],
+  });
+});
+
+it('does not take a first order that says "COD" for more header', async () => {
+  const {failures} = await readLines(
+    `${HEADER},Mode,Advance`,
+    'Dev Nair,Temple Road,,,,COD,Paid',
+    ASHA_ROW,
+  );
+
+  expect(failures).toEqual([[2, 'no-pin']]);
 });
 
 it('does not take a first order with no number for the header', async () => {

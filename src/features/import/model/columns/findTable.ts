@@ -8,7 +8,8 @@ import {
   looksLikePhone,
   looksLikePin,
 } from '../cellKinds';
-import {countClearHeaders, readHeader} from './readHeader';
+import {countClearHeaders} from './readHeader';
+import {readHeaderRows} from './readHeaderRows';
 
 export interface Table {
   tabName: string;
@@ -69,26 +70,6 @@ function looksLikeHeader(row: Row): boolean {
   );
 }
 
-/** Where "Name" is there twice, the row above says "Sender" and "Receiver". */
-function withGroupNames(header: Row, above: Row | undefined): string[] {
-  const names = filledCells(header);
-  if (
-    !above ||
-    filledCells(above).length < 2 ||
-    new Set(names).size === names.length
-  ) {
-    return header.cells;
-  }
-  return header.cells.map((cell, index) => {
-    const group =
-      above.cells
-        .slice(0, index + 1)
-        .filter(Boolean)
-        .at(-1) ?? '';
-    return readHeader(group).party === 'unnamed' ? cell : `${group} ${cell}`;
-  });
-}
-
 function isTotalsRow(row: Row): boolean {
   const saysTotal = row.cells.some(
     cell =>
@@ -100,8 +81,8 @@ function isTotalsRow(row: Row): boolean {
   );
 }
 
-function repeats(row: Row, header: Row | undefined): boolean {
-  return row.cells.every((cell, index) => cell === header?.cells[index]);
+function repeats(row: Row, header: Row): boolean {
+  return row.cells.every((cell, index) => cell === header.cells[index]);
 }
 
 /** Finds where a sheet's orders start, and what its columns are called. */
@@ -112,13 +93,16 @@ export function findTable({tabName, rows}: Grid): Table {
   const header =
     clearHeader ?? (first && looksLikeHeader(first) ? first : undefined);
   const start = first ? rows.indexOf(first) : 0;
-  const headers = header ? withGroupNames(header, rows[start - 1]) : [];
+  const {headers, headerRows} = header
+    ? readHeaderRows(header, rows)
+    : {headers: [], headerRows: []};
   const width = rows.reduce((most, row) => Math.max(most, row.cells.length), 0);
   return {
     tabName,
     headers: Array.from({length: width}, (_, index) => headers[index] ?? ''),
     rows: rows
       .slice(start)
-      .filter(row => !repeats(row, header) && !isTotalsRow(row)),
+      .filter(row => !headerRows.some(each => repeats(row, each)))
+      .filter(row => !isTotalsRow(row)),
   };
 }

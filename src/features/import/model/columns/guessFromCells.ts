@@ -1,3 +1,4 @@
+import {findCity} from '@/entities/address/model/cities';
 import type {PinDirectory, PinRef} from '@/entities/address/model/pinDirectory';
 import {splitAddress} from '@/entities/address/model/split/splitAddress';
 import type {ImportField} from '@/entities/column-mapping/model/columnMapping';
@@ -15,6 +16,7 @@ import {
   looksLikePhone,
   looksLikePin,
   mentions,
+  namesGoods,
   plainDigits,
 } from '../cellKinds';
 import {addNeighbours} from './addNeighbours';
@@ -95,12 +97,21 @@ const scorePhone: Score = ({sample}) =>
     ? shareOf(sample, looksLikePhone) + variety(sample)
     : 0;
 
+/** A column of branches or warehouses holds cities too, but far from the rows' PINs. */
 const scoreCity: Score = (column, {rows, pins, choice}) => {
-  const agreeing = shareOf(rows, row => {
-    const cell = row.cells[column.index] ?? '';
-    return isCity(cell) || namesTown(cell, placeOf(row, choice.pin?.[0], pins));
+  const towns = rows.map(row => ({
+    name: row.cells[column.index] ?? '',
+    place: placeOf(row, choice.pin?.[0], pins),
+  }));
+  const agreeing = shareOf(
+    towns,
+    ({name, place}) => isCity(name) || namesTown(name, place),
+  );
+  const areElsewhere = mostly(towns, ({name, place}) => {
+    const state = findCity(name)?.state;
+    return Boolean(state && place && state !== place.state);
   });
-  return majorityShare(column, looksLikeName) && agreeing;
+  return mostly(column.sample, looksLikeName) && !areElsewhere ? agreeing : 0;
 };
 
 function startsWithName(cell: string, pins: PinDirectory): boolean {
@@ -127,7 +138,8 @@ const scoreName: Score = ({sample, index, words}, {choice, pins}) => {
   return (
     variety(sample) +
     Number(isBeforeAddress) +
-    shareOf(sample, cell => countWords(cell) > 1) / 2
+    shareOf(sample, cell => countWords(cell) > 1) / 2 -
+    2 * shareOf(sample, namesGoods)
   );
 };
 

@@ -57,11 +57,13 @@ export const TOPIC_WORDS: [ImportField, ReadonlySet<string>][] = [
   ],
   [
     'codAmount',
-    words(
-      'cod vpp collect collectible collectable outstanding balance due baki बाकी बकाया',
-    ),
+    words(`cod vpp collect collectible collectable outstanding balance bal due
+      pending remaining baki baaki bakaya बाकी बकाया`),
   ],
-  ['advance', words('advance paid received jama एडवांस जमा')],
+  [
+    'advance',
+    words('advance adv deposit paid received recd rcvd jama एडवांस जमा'),
+  ],
   [
     'total',
     words(
@@ -77,23 +79,21 @@ export const PARTY_WORDS = [
   [
     'sender',
     words(`sender from shipper consignor consigner origin pickup return rto seller
-      reseller vendor supplier merchant warehouse soldby our agent driver staff employee
-      salesperson salesman प्रेषक
-      भेजने भेजनेवाले विक्रेता`),
+      reseller vendor supplier merchant warehouse soldby our agent driver staff manager
+      salesperson salesman प्रेषक भेजने भेजनेवाले विक्रेता`),
   ],
   ['billing', words('billing bill billed बिलिंग')],
   [
     'alternate',
-    words(
-      'alternate alternative alt other secondary business work office वैकल्पिक दूसरा',
-    ),
+    words(`alternate alternative alt other secondary business work office permanent
+      old previous emergency वैकल्पिक दूसरा स्थायी स्थाई पुराना`),
   ],
   [
     'receiver',
     words(`shipping ship to delivery deliver receiver recipient consignee addressee
       destination dest drop प्राप्तकर्ता पाने पानेवाले डिलीवरी`),
   ],
-  ['buyer', words('buyer purchaser खरीदार')],
+  ['buyer', words('buyer purchaser employee खरीदार')],
   ['customer', words('customer cust client party grahak ग्राहक कस्टमर पार्टी')],
 ] as const;
 
@@ -101,7 +101,7 @@ export const PARTY_WORDS = [
 export const OTHER_THINGS = words(`email mail ip web website instagram insta
   facebook username product item items lineitem lineno linenumber linetotal supply
   sku hsn design saree brand file
-  date time label tax gst gstin kyc country method status flag instruction
+  date day days time label tax gst gstin kyc country method status flag instruction
   instructions discount coupon refund refunded subtotal charge charges fee unit
   weight insurance declared quantity qty bank account transaction tracking awb
   father husband mother phonetic yomi prefix suffix nickname same verified ईमेल
@@ -133,6 +133,7 @@ export const FILLERS =
   words(`no num number nos id code line full complete detail
   details info your you the of and or s please enter what is type mode title
   option optional required primary default home postal mailing residential
+  current present correspondence communication वर्तमान
   extended nearest near digit sale sales already shipped inr in be ka नंबर नम्बर
   नं न संख्या कोड पूरा का के की आपका वाले वाला और व`);
 

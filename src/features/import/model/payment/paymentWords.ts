@@ -10,7 +10,10 @@ export const COD_WORDS =
 /** Each takes its words out of the text, so that "not paid" is not also "paid". */
 const PAYMENT_WORDS: [PaymentWord, RegExp][] = [
   ['prepaid', /pre[ -]?paid|\bppd\b|\b(non|not?)[ -]?cod\b|प्रीपेड/i],
-  ['part-paid', /\b(part(ial(ly)?|ly)?|half|advance)\b( paid)?|एडवांस/i],
+  [
+    'part-paid',
+    /\b(part(ial(ly)?|ly)?|half|advance)\b( paid)?|\bpp?(?=cod\b)|एडवांस/i,
+  ],
   [
     'unpaid',
     /unpaid|not (paid|received|done)|pending|awaiting|failed|refund|void|\bdue\b|बाकी/i,
