@@ -5,6 +5,7 @@ it.each([
   ['a totals row', ',Grand Total,,,2'],
   ['a total in Hindi', 'कुल योग,,,,'],
   ['a month’s total', 'Total for January,,,,2'],
+  ['a day’s total', 'Day total,,,,2'],
   ['a repeated header', HEADER],
   ['a date between orders', 'Monday 5 Jan,,,,'],
 ])('skips %s', async (_, row) => {

@@ -51,6 +51,8 @@ it.each([
   ['Order State', 'Packed'],
   ['Order No', '560001'],
   ['Line No', '1'],
+  ['Delivery', 'next day'],
+  ['Shipping', 'Standard Shipping'],
 ])('keeps "%s" out of the address', async (header, cell) => {
   const {addresses} = await readLines(
     `${header},${HEADER}`,
@@ -58,6 +60,56 @@ it.each([
   );
 
   expect(addresses).toEqual([ASHA]);
+});
+
+it.each([
+  ['Courier name', 'Madam', 'Speed Post', 'Blue Dart'],
+  ['Karigar name', 'Madam name', 'Salim Ansari', 'Salim Ansari'],
+  ['Packed by', 'Send to', 'Raju Das', 'Sonu Pal'],
+  ['Your name', 'Who is the hamper for? (Name)', 'Rohit Bansal', 'Dev Nair'],
+])('passes over "%s" for the name in "%s"', async (other, name, one, two) => {
+  const result = await readLines(
+    `${other},${HEADER.replace('Name', name)}`,
+    `${one},${ASHA_ROW}`,
+    `${two},${BINA_ROW}`,
+  );
+
+  expect(result).toMatchObject(BOTH);
+});
+
+it.each(['Street / Nagar', 'Dak ghar', 'Thana', 'Block'])(
+  'prints the part of the address under "%s"',
+  async header => {
+    const {addresses} = await readLines(
+      `Name,Door No,${header},City,PIN`,
+      'Asha Rao,12/4 A Wing,Camp,Pune,411001',
+    );
+
+    expect(addresses).toMatchObject([{line1: '12/4 A Wing', line2: 'Camp'}]);
+  },
+);
+
+it('never gives a customer the phone that is on every row', async () => {
+  const {addresses} = await readLines(
+    'Name,Address,City,PIN,Consignee Mobile,Customer Mobile',
+    `${ASHA_ROW},9314520678`,
+    `${BINA_ROW},9314520678`,
+    'Dev Nair,7 Temple Road,Pune,411001,,9314520678',
+  );
+
+  expect(addresses[2]?.phone).toBe('');
+});
+
+it.each([
+  ['Order dt', '04/01/2027', undefined],
+  ['Order ID,Order Number', '4815162342,SO-7', 'SO-7'],
+])('finds the order number, if any, in "%s"', async (headers, cells, ref) => {
+  const {parcels} = await readLines(
+    `${headers},${HEADER}`,
+    `${cells},${ASHA_ROW}`,
+  );
+
+  expect(parcels.map(parcel => parcel.orderRef)).toEqual([ref]);
 });
 
 it('joins the parts of a name and of an address', async () => {
@@ -160,6 +212,7 @@ it.each([
     'Asha Rao,12 MG Road,Pune 411001,9822014563',
   ],
   [HEADER, 'Asha Rao,"12 MG Road, Pune",Pune,411001,9822014563'],
+  [HEADER, 'Asha Rao,"12 MG Road, Maharashtra",Pune,411001,9822014563'],
 ])('splits what shares a cell under "%s"', async (header, row) => {
   expect((await readLines(header, row)).addresses).toEqual([ASHA]);
 });

@@ -26,6 +26,9 @@ const WORD = /[\p{L}\p{M}]{2,}/gu;
 const DIGIT_OR_COMMA = /[\p{Nd},]/u;
 const LINK_OR_TIME = /@|:\/\/|\d:\d\d/;
 const REFERENCE = /^#? ?[\w/-]*\d[\w/-]*$/;
+const DATE = /^(\d\d?[/-](\d\d?|[a-z]{3})[/-](20)?\d\d|20\d\d-\d\d-\d\d)$/i;
+const COURIER =
+  /^(by)?(delhivery|dtdc|bluedart|ekart|xpressbees|shadowfax|shiprocket|ecomexpress|trackon|fedex|dhl|(india|speed|regd|registered)?post|courier|transport|hand|pickup)$/i;
 const MOST_WORDS_IN_NAME = 4;
 
 /** 9.87654E+09 has lost digits, while 4.11001E+05 still has them all. */
@@ -82,6 +85,11 @@ export function isState(cell: string): boolean {
   return findState(cell) !== undefined;
 }
 
+/** "DTDC", "Speed Post" or "by hand". */
+export function isCourier(cell: string): boolean {
+  return COURIER.test(cell.replaceAll(' ', ''));
+}
+
 export function looksLikePin(cell: string): boolean {
   return PIN.test(plainDigits(cell));
 }
@@ -93,7 +101,9 @@ export function looksLikePhone(cell: string): boolean {
 /** A person's name or a town's: a few words and no number. */
 export function looksLikeName(cell: string): boolean {
   return (
-    WORDS_ONLY.test(cleanField(cell)) && countWords(cell) <= MOST_WORDS_IN_NAME
+    WORDS_ONLY.test(cleanField(cell)) &&
+    countWords(cell) <= MOST_WORDS_IN_NAME &&
+    !isCourier(cell)
   );
 }
 
@@ -119,5 +129,5 @@ export function looksLikeAddress(cell: string): boolean {
 }
 
 export function looksLikeReference(cell: string): boolean {
-  return REFERENCE.test(plainDigits(cell));
+  return REFERENCE.test(plainDigits(cell)) && !DATE.test(cell);
 }

@@ -22,3 +22,8 @@ export function mostly<Item>(
 ): boolean {
   return shareOf(items, passes) >= 0.5;
 }
+
+/** 1 where every cell differs, and near 0 where all are the same or there are none. */
+export function variety(cells: readonly string[]): number {
+  return cells.length === 0 ? 0 : new Set(cells).size / cells.length;
+}

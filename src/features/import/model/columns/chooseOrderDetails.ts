@@ -43,7 +43,11 @@ export function chooseOrderDetails(columns: Column[]): Choice {
       holding('orderRef').filter(
         column => column.isClear || namesOrder(column),
       ),
-      column => 2 * Number(namesOrder(column)) + Number(column.isClear),
+      // Where there are both, customers know the number and not the ID.
+      column =>
+        4 * Number(namesOrder(column)) +
+        2 * Number(column.isClear) +
+        Number(column.words.includes('number')),
     ),
     payment: columns.filter(tellsPayment),
     codAmount: best(

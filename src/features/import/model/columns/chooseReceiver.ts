@@ -1,5 +1,5 @@
 import type {ImportField} from '@/entities/column-mapping/model/columnMapping';
-import {mostly} from '../tally';
+import {maxBy, mostly, variety} from '../tally';
 import {countWords} from '../cellKinds';
 import type {Column} from './describeColumns';
 import {isMarked, type Party} from './readHeader';
@@ -98,7 +98,11 @@ function chooseName(names: Column[]): Column[] {
   const [first, middle, last] = (
     ['firstName', 'middleName', 'lastName'] as const
   ).map(mark => own.find(column => isMarked(column, mark)));
-  const whole = own.find(column => ![first, middle, last].includes(column));
+  // Of two loosely headed names, the one that repeats is likely a worker's.
+  const whole = maxBy(
+    own.filter(column => ![first, middle, last].includes(column)),
+    ({isClear, sample}) => (isClear ? 1 : variety(sample)),
+  );
   const parts =
     first && whole?.sample.length ? [whole] : [first ?? whole, middle, last];
   return [...new Set(parts)].filter(column => column !== undefined);

@@ -10,6 +10,7 @@ import {
   hasDigit,
   hasLongNumber,
   hasWord,
+  isCourier,
   isState,
   looksLikeAddress,
   looksLikeName,
@@ -19,7 +20,6 @@ import {
 } from '../cellKinds';
 import {columnCells} from '../file/grid';
 import type {Table} from './findTable';
-import {COURIERS} from './headerWords';
 import {isMarked, readHeader, type Header} from './readHeader';
 
 export interface Column extends Header {
@@ -54,7 +54,7 @@ const SUITS: Record<ImportField, (cell: string) => boolean> = {
   state: isState,
   pin: isNumber,
   phone: looksLikePhone,
-  company: cell => !COURIERS.has(cell.toLowerCase().replaceAll(' ', '')),
+  company: cell => !isCourier(cell),
   orderRef: looksLikeReference,
   payment: cell => !isAmount(cell),
   codAmount: isAmount,
@@ -102,11 +102,11 @@ function likelyTopics(header: Header): ImportField[] {
     topics.includes('line') &&
     !isOnlyParty &&
     !header.words.includes('address');
-  const isCourier = isMarked(header, 'courier');
+  const isAboutCourier = isMarked(header, 'courier');
   const seeming: Partial<Record<ImportField, boolean>> = {
-    // "Building name", "Courier name"
-    name: isPlaceName || isCourier,
-    company: isCourier,
+    // "Building name", "Courier name", "Delivery"
+    name: isPlaceName || isAboutCourier,
+    company: isAboutCourier,
     // "Payment reference"
     orderRef: topics.length > 1 && !topics.includes('name'),
   };

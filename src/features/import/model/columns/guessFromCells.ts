@@ -3,7 +3,7 @@ import type {PinDirectory, PinRef} from '@/entities/address/model/pinDirectory';
 import {splitAddress} from '@/entities/address/model/split/splitAddress';
 import type {ImportField} from '@/entities/column-mapping/model/columnMapping';
 import type {Row} from '../file/grid';
-import {maxBy, mostly, shareOf} from '../tally';
+import {maxBy, mostly, shareOf, variety} from '../tally';
 import {
   countWords,
   hasAddressWord,
@@ -40,10 +40,6 @@ function majorityShare(
   suits: (cell: string) => boolean,
 ): number {
   return mostly(sample, suits) ? shareOf(sample, suits) : 0;
-}
-
-function variety(sample: string[]): number {
-  return new Set(sample).size / sample.length;
 }
 
 function placeOf(

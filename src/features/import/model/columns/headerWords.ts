@@ -52,7 +52,8 @@ export const TOPIC_WORDS: [ImportField, ReadonlySet<string>][] = [
     words(`address addresses addr add adrs addrs line street road lane house hno flat
       door plot floor building apartment society colony sector area locality
       landmark village vill gaon mohalla post postoffice po pobox taluk taluka
-      tehsil mandal careof pata पता पत्ता एड्रेस मकान गली मोहल्ला कॉलोनी गांव गाँव
+      nagar gali marg layout block ward makan gram panchayat dakghar thana tahsil
+      policestation tehsil mandal careof pata पता पत्ता एड्रेस मकान गली मोहल्ला कॉलोनी गांव गाँव
       गाव ग्राम पोस्ट डाकघर तहसील तालुका लैंडमार्क`),
   ],
   [
@@ -66,9 +67,8 @@ export const TOPIC_WORDS: [ImportField, ReadonlySet<string>][] = [
   ],
   [
     'total',
-    words(
-      'total totalcost amount amt value price payable rs rakam रकम राशि कुल कीमत',
-    ),
+    words(`total totalcost amount amt value price payable rs rupees paisa paise rakam
+      रकम राशि कुल कीमत पैसे`),
   ],
   ['payment', words('payment pay financial cod prepaid paid भुगतान पेमेंट')],
   ['orderRef', words('order invoice billno ref reference ऑर्डर आर्डर')],
@@ -121,6 +121,7 @@ export const MARKS = {
   mobile: words('mobile mob mo mbl cell मोबाइल मोबाईल मो'),
   employer: words('organization organisation'),
   courier: words('courier carrier transport transporter logistics partner'),
+  carriage: words('delivery shipping destination dest drop डिलीवरी'),
   cod: words('cod vpp collect collectible collectable'),
   wholeOrder: words('order grand outstanding'),
   sum: words('total totalcost payable net final invoice कुल'),
@@ -133,7 +134,7 @@ export const FILLERS =
   words(`no num number nos id code line full complete detail
   details info your you the of and or s please enter what is type mode title
   option optional required primary default home postal mailing residential
-  current present correspondence communication वर्तमान
+  send kitna kitne current present correspondence communication वर्तमान
   extended nearest near digit sale sales already shipped inr in be ka नंबर नम्बर
   नं न संख्या कोड पूरा का के की आपका वाले वाला और व`);
 
@@ -142,7 +143,3 @@ export const OFTEN_MISSPELT = words(`name address mobile phone contact whatsapp
   pincode city state district landmark village customer receiver recipient
   consignee sender shipping billing delivery amount payment number order मोबाइल
   पिनकोड व्हाट्सएप`);
-
-export const COURIERS =
-  words(`delhivery dtdc bluedart ekart xpressbees shadowfax
-  shiprocket indiapost speedpost ecomexpress trackon fedex dhl`);

@@ -22,6 +22,9 @@ const MAX_HEADER_CHARS = 200;
 /** Where an aside starts: "Address (with PIN)", "Mobile for courier". */
 const ASIDE = /[([?\n]|\b(?:with|without|including|for(?! cod)|so|as per)\b/i;
 const NOTE_HEADER = /^(note|नोट)$/i;
+/** A form's question: "Who is the gift for?" */
+const ASKS_FOR_WHOM =
+  /\bwho\b.*\b(for|to)\s*([?(]|$)|\b(for|to) whom\b|kisko|किसको|किसे/i;
 /** In a sentence these are only small words, not the two ends of a journey. */
 const PREPOSITIONS = ['from', 'to', 'our'];
 
@@ -58,7 +61,9 @@ export function readHeader(fullText: string): Header {
   const text = fullText.slice(0, MAX_HEADER_CHARS);
   const words = splitHeader(text);
   const subject = withoutAside(text, words);
-  const party = partyOf(words.every(isKnownWord) ? words : subject);
+  const party = ASKS_FOR_WHOM.test(text)
+    ? 'receiver'
+    : partyOf(words.every(isKnownWord) ? words : subject);
   const isClear = subject.length > 0 && subject.every(isKnownWord);
   const isOtherThing =
     hasAny(subject, OTHER_THINGS) || subject.at(-1) === 'type';
@@ -72,7 +77,10 @@ export function readHeader(fullText: string): Header {
   if (isOtherThing) {
     return {...header, topics: topics.filter(topic => topic === 'payment')};
   }
-  if (topics.length === 0 && isClear && party !== 'unnamed') {
+  // "Delivery" alone may hold a courier, a day or an address. Its cells will tell.
+  const namesSomeone =
+    party !== 'unnamed' && !subject.every(word => MARKS.carriage.has(word));
+  if (topics.length === 0 && isClear && namesSomeone) {
     return {...header, isOnlyParty: true, topics: ['phone', 'name', 'line']};
   }
   return {...header, topics};

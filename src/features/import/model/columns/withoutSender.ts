@@ -7,8 +7,8 @@ function varies({sample}: Column): boolean {
 
 /** Whether `other` could tell who or where in place of `column`. */
 function isRival(column: Column, other: Column): boolean {
-  if (column.field === 'name') {
-    return other.field === 'name' && other.party === 'receiver';
+  if (column.field === 'name' || column.field === 'phone') {
+    return other.field === column.field && other.party === 'receiver';
   }
   return column.field === 'company'
     ? other.field === 'name'

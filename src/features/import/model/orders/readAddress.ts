@@ -13,7 +13,7 @@ import {
 } from '@/entities/address/model/split/splitAddress';
 import type {FieldColumns} from '@/entities/column-mapping/model/columnMapping';
 import {joinFilled} from '@/shared/lib/format';
-import {hasPhone, hasPin, mentions} from '../cellKinds';
+import {hasPhone, hasPin, isState, mentions} from '../cellKinds';
 import {PART_BREAK, type RowText} from './readRow';
 
 export interface AddressReading {
@@ -23,8 +23,11 @@ export interface AddressReading {
 }
 
 function endsWithPlace(lines: string, {city, state}: RowText): boolean {
-  const end = lines.split(PART_BREAK).at(-1)?.toLowerCase();
-  return end === city.toLowerCase() || end === state.toLowerCase();
+  const end = lines.split(PART_BREAK).at(-1)?.toLowerCase() ?? '';
+  return (
+    end === city.toLowerCase() ||
+    (state ? end === state.toLowerCase() : isState(end))
+  );
 }
 
 /** Null when the cells are already apart, and there is nothing to split. */
