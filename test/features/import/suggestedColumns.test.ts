@@ -51,6 +51,9 @@ it.each([
   ['Order State', 'Packed'],
   ['Order No', '560001'],
   ['Line No', '1'],
+  ['Margin', '100'],
+  ['Inward No', '17'],
+  ['Grams', '250'],
   ['Delivery', 'next day'],
   ['Shipping', 'Standard Shipping'],
 ])('keeps "%s" out of the address', async (header, cell) => {

@@ -103,7 +103,7 @@ export const OTHER_THINGS = words(`email mail ip web website instagram insta
   sku hsn design saree brand file
   date day days time label tax gst gstin kyc country method status flag instruction
   instructions discount coupon refund refunded subtotal charge charges fee unit
-  weight insurance declared quantity qty bank account transaction tracking awb
+  weight grams insurance declared quantity qty bank account transaction tracking awb
   father husband mother phonetic yomi prefix suffix nickname same verified ईमेल
   सामान पिता पति तारीख दिनांक`);
 

@@ -25,21 +25,27 @@ const NUKTA = /\u093c/g;
 const SHORTEST_MISSPELLING = 4;
 const LONG_WORD_LETTERS = 8;
 const LONGEST_GLUED_WORD = 32;
+/** These are inside many words by chance: "margin" is not "marg in". */
+const NEVER_GLUED = ['in', 'is', 'be', 'or'];
 
 export function isKnownWord(word: string): boolean {
   return KNOWN_WORDS.has(word) || NUMBER.test(word);
 }
 
+function isGluable(word: string): boolean {
+  return isKnownWord(word) && !NEVER_GLUED.includes(word);
+}
+
 /** "mobileno" is "mobile no". */
 function unglue(word: string): string[] | undefined {
-  if (isKnownWord(word)) {
+  if (isGluable(word)) {
     return [word];
   }
   if (word.length > LONGEST_GLUED_WORD) {
     return undefined;
   }
   for (let cut = word.length - 1; cut >= 2; cut--) {
-    const rest = KNOWN_WORDS.has(word.slice(0, cut)) && unglue(word.slice(cut));
+    const rest = isGluable(word.slice(0, cut)) && unglue(word.slice(cut));
     if (rest) {
       return [word.slice(0, cut), ...rest];
     }
