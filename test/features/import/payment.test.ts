@@ -17,6 +17,8 @@ it.each([
   ['COD Amount', '1450'],
   ['COD Amount', '"Rs. 1,450/-"'],
   ['COD Amount', '1449.60'],
+  ['C.O.D. Rs.', '1450'],
+  ['Paisa,Kul rakam', 'COD,1450'],
   ['Payment', 'COD 1450'],
   ['Payment,Total', 'Cash on delivery,1450'],
   ['Payment,Total Cost', 'COD,1450'],

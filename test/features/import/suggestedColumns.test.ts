@@ -51,6 +51,9 @@ it.each([
   ['Order State', 'Packed'],
   ['Order No', '560001'],
   ['Line No', '1'],
+  ['Delivery Person Name', 'Sonu Pal'],
+  ['Delivery boy mobile', '9314520678'],
+  ['Courier Phone', '9314520678'],
   ['Margin', '100'],
   ['Inward No', '17'],
   ['Grams', '250'],
@@ -68,6 +71,7 @@ it.each([
 it.each([
   ['Courier name', 'Madam', 'Speed Post', 'Blue Dart'],
   ['Karigar name', 'Madam name', 'Salim Ansari', 'Salim Ansari'],
+  ['Packed by', 'M/s', 'Raju Das', 'Sonu Pal'],
   ['Packed by', 'Send to', 'Raju Das', 'Sonu Pal'],
   ['Your name', 'Who is the hamper for? (Name)', 'Rohit Bansal', 'Dev Nair'],
 ])('passes over "%s" for the name in "%s"', async (other, name, one, two) => {
@@ -80,7 +84,7 @@ it.each([
   expect(result).toMatchObject(BOTH);
 });
 
-it.each(['Street / Nagar', 'Dak ghar', 'Thana', 'Block'])(
+it.each(['Street / Nagar', 'Dak ghar', 'Thana', 'P.O.', 'Near'])(
   'prints the part of the address under "%s"',
   async header => {
     const {addresses} = await readLines(
@@ -105,6 +109,7 @@ it('never gives a customer the phone that is on every row', async () => {
 
 it.each([
   ['Order dt', '04/01/2027', undefined],
+  ['Order No', '101.0', '101'],
   ['Order ID,Order Number', '4815162342,SO-7', 'SO-7'],
 ])('finds the order number, if any, in "%s"', async (headers, cells, ref) => {
   const {parcels} = await readLines(
@@ -204,6 +209,10 @@ it('does not take a first order with no number for the header', async () => {
 });
 
 it.each([
+  [
+    'Name / Mobile,Kaha bhejna hai',
+    'Asha Rao 9822014563,"12 MG Road, Pune 411001"',
+  ],
   ['Name & Address', '"Asha Rao, 12 MG Road, Pune 411001, 9822014563"'],
   ['Name,Address', 'Asha Rao,"12 MG Road\nPune - 411001\nPh 98220 14563"'],
   [

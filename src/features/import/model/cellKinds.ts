@@ -9,7 +9,7 @@ import {
 import {findState} from '@/entities/address/model/states';
 
 /** 411001.0, or 411001,00 from a computer that writes decimal commas. */
-const EMPTY_DECIMALS = /(?<=^\+?[\d,. ]{6,})[.,]0{1,2}$/;
+const EMPTY_DECIMALS = /(?<=^\+?[\d,. ]+)[.,]0{1,2}$/;
 const GROUPED_NUMBER = /^\d{1,3}([,.' ]\d{2,3})*[,.' ]\d{3}$/;
 const NOT_A_DIGIT = /\D/g;
 const SCIENTIFIC = /^\d([.,]\d+)?e\+?\d+$/i;

@@ -53,16 +53,20 @@ function widenAddress(choice: Choice, unheaded: Column[]): Column[] {
 }
 
 /** A form may name its landmark, and ask for the street with "Where do we send it?". */
-function findUnnamedStreet(lines: Column[], free: Column[]): Column[] {
+function withUnnamedStreet(lines: Column[], free: Column[]): Column[] {
   const hasOnlyParts = lines.every(
     column => column.field === 'line' && !isMarked(column, 'wholeAddress'),
   );
   const isStreet = (cell: string): boolean =>
     looksLikeAddress(cell) && hasAddressWord(cell);
-  return free.filter(
-    ({index, sample}) =>
-      hasOnlyParts && index + 1 === lines[0]?.index && mostly(sample, isStreet),
+  const streets = free.filter(
+    ({sample}) => hasOnlyParts && mostly(sample, isStreet),
   );
+  return [
+    ...streets.filter(({index}) => index + 1 === lines[0]?.index),
+    ...lines,
+    ...streets.filter(({index}) => index - 1 === lines.at(-1)?.index),
+  ];
 }
 
 /** Text in an unheaded column beside a name or an address is the rest of it. */
@@ -73,5 +77,5 @@ export function addNeighbours(choice: Choice, free: Column[]): Choice {
     choice,
     unheaded.filter(column => !name.includes(column)),
   );
-  return {...choice, name, line: [...findUnnamedStreet(line, free), ...line]};
+  return {...choice, name, line: withUnnamedStreet(line, free)};
 }

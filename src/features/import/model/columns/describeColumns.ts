@@ -20,6 +20,7 @@ import {
 } from '../cellKinds';
 import {columnCells} from '../file/grid';
 import type {Table} from './findTable';
+import {MARKS} from './headerWords';
 import {isMarked, readHeader, type Header} from './readHeader';
 
 export interface Column extends Header {
@@ -107,6 +108,8 @@ function likelyTopics(header: Header): ImportField[] {
     // "Building name", "Courier name", "Delivery"
     name: isPlaceName || isAboutCourier,
     company: isAboutCourier,
+    // "Courier phone", but not "Phone for courier"
+    phone: MARKS.courier.has(header.words[0] ?? ''),
     // "Payment reference"
     orderRef: topics.length > 1 && !topics.includes('name'),
   };

@@ -23,9 +23,9 @@ const ROWS_TO_SEARCH = 15;
 /** A row that names this many fields is the header, whatever lies below it. */
 const SURE_HEADER_COUNT = 4;
 const TOTALS_WORD =
-  /^((grand|sub|net|page|\w*day(.s)?|daily|(week|month)(ly)?)[ -]?)?(totals?|sum|कुल|योग|टोटल|एकूण)( (for|of) .*)?/i;
+  /^((grand|sub|net|page|\w*day(.s)?|daily|(week|month)(ly)?)[ -]?)?(totals?|sum|kul\b|कुल|योग|टोटल|एकूण)( (for|of) .*)?/i;
 const TOTALS_REST =
-  /^(orders?|amount|parcels?|sales?|cod|qty|rs|योग|राशि|रकम|ऑर्डर|\P{L})*$/iu;
+  /^(orders?|amount|parcels?|articles?|packets?|sales?|cod|qty|rs|योग|राशि|रकम|ऑर्डर|\P{L})*$/iu;
 
 /** A letterhead such as "PIN, 302003, Phone, 9000000001" names fields too. */
 function holdsPinOrPhone(row: Row): boolean {

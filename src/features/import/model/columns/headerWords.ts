@@ -53,7 +53,7 @@ export const TOPIC_WORDS: [ImportField, ReadonlySet<string>][] = [
       door plot floor building apartment society colony sector area locality
       landmark village vill gaon mohalla post postoffice po pobox taluk taluka
       nagar gali marg layout block ward makan gram panchayat dakghar thana tahsil
-      policestation tehsil mandal careof pata पता पत्ता एड्रेस मकान गली मोहल्ला कॉलोनी गांव गाँव
+      near nearby policestation tehsil mandal careof pata पता पत्ता एड्रेस मकान गली मोहल्ला कॉलोनी गांव गाँव
       गाव ग्राम पोस्ट डाकघर तहसील तालुका लैंडमार्क`),
   ],
   [
@@ -68,7 +68,7 @@ export const TOPIC_WORDS: [ImportField, ReadonlySet<string>][] = [
   [
     'total',
     words(`total totalcost amount amt value price payable rs rupees paisa paise rakam
-      रकम राशि कुल कीमत पैसे`),
+      kul रकम राशि कुल कीमत पैसे`),
   ],
   ['payment', words('payment pay financial cod prepaid paid भुगतान पेमेंट')],
   ['orderRef', words('order invoice billno ref reference ऑर्डर आर्डर')],
@@ -80,6 +80,7 @@ export const PARTY_WORDS = [
     'sender',
     words(`sender from shipper consignor consigner origin pickup return rto seller
       reseller vendor supplier merchant warehouse soldby our agent driver staff manager
+      rider boy executive deliveryman deliveryperson deliverypartner
       salesperson salesman प्रेषक भेजने भेजनेवाले विक्रेता`),
   ],
   ['billing', words('billing bill billed बिलिंग')],
@@ -94,7 +95,7 @@ export const PARTY_WORDS = [
       destination dest drop प्राप्तकर्ता पाने पानेवाले डिलीवरी`),
   ],
   ['buyer', words('buyer purchaser employee खरीदार')],
-  ['customer', words('customer cust client party grahak ग्राहक कस्टमर पार्टी')],
+  ['customer', words('customer cust client party ms grahak ग्राहक कस्टमर पार्टी')],
 ] as const;
 
 /** A header with one of these is about something else: "Email address". */
@@ -124,7 +125,7 @@ export const MARKS = {
   carriage: words('delivery shipping destination dest drop डिलीवरी'),
   cod: words('cod vpp collect collectible collectable'),
   wholeOrder: words('order grand outstanding'),
-  sum: words('total totalcost payable net final invoice कुल'),
+  sum: words('total totalcost payable net final invoice kul कुल'),
   price: words('price कीमत'),
   quantity: words('quantity qty pcs मात्रा'),
 };
@@ -135,7 +136,7 @@ export const FILLERS =
   details info your you the of and or s please enter what is type mode title
   option optional required primary default home postal mailing residential
   send kitna kitne current present correspondence communication वर्तमान
-  extended nearest near digit sale sales already shipped inr in be ka नंबर नम्बर
+  extended nearest digit sale sales already shipped inr in be ka नंबर नम्बर
   नं न संख्या कोड पूरा का के की आपका वाले वाला और व`);
 
 /** Words that get misspelt, and have no everyday neighbour one slip away. */

@@ -18,6 +18,8 @@ const KNOWN_WORDS = new Set(
 );
 
 const CAMEL_HUMP = /(?<=[a-z])(?=[A-Z])/g;
+/** The marks inside "C.O.D." and "M/s". */
+const BETWEEN_INITIALS = /(?<=\b[a-z])[./](?=[a-z]\b)/gi;
 const WORD_OR_NUMBER = /[\p{L}\p{M}]+|\d+/gu;
 const NUMBER = /^\d+$/;
 /** The dot that tells फ़ from फ, which few people type. */
@@ -86,6 +88,7 @@ function joinPairs(words: string[]): string[] {
 export function splitHeader(text: string): string[] {
   const plain = text
     .replace(CAMEL_HUMP, ' ')
+    .replace(BETWEEN_INITIALS, '')
     .normalize('NFKD')
     .replace(NUKTA, '')
     .toLowerCase();
