@@ -30,7 +30,6 @@ it.each([
   ['Payment,Total,Adv', 'COD,2000,550'],
   ['Payment,Total,Bal', 'COD,2000,1450'],
   ['Payment,Total,Pending Amount', 'COD,2000,1450'],
-  ['Payment,Total,Days Pending', 'COD,1450,3'],
   ['Payment,Total,Outstanding', 'PPCOD,2000,1450'],
 ])('collects ₹1,450 where "%s" is %s', async (headers, cells) => {
   expect(await paymentOf(headers, cells)).toEqual(cod(1450));
@@ -106,4 +105,16 @@ it('does not apply an amount inside the address unseen', async () => {
   expect(parcels).toMatchObject([
     {payment: cod(null), message: expect.stringContaining('COD 1450')},
   ]);
+});
+
+it.each([
+  'Courier amt',
+  'COD extra',
+  'Total pcs',
+  'Old balance',
+  'Days pending',
+])('does not collect the figure under "%s"', async header => {
+  expect(await paymentOf(`${header},Payment,Amount`, '50,COD,1450')).toEqual(
+    cod(1450),
+  );
 });

@@ -51,6 +51,8 @@ it.each([
   ['Order State', 'Packed'],
   ['Order No', '560001'],
   ['Line No', '1'],
+  ['Ref name', 'Sonu Pal'],
+  ['Shipping no', '9314520678'],
   ['Delivery Person Name', 'Sonu Pal'],
   ['Delivery boy mobile', '9314520678'],
   ['Courier Phone', '9314520678'],

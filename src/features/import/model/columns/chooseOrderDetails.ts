@@ -23,6 +23,7 @@ function chooseTotal(totals: Column[], hasQuantity: boolean): Column[] {
     column =>
       column.isClear &&
       column.party !== 'receiver' &&
+      !isMarked(column, 'courier') &&
       !(hasQuantity && isMarked(column, 'price') && !isMarked(column, 'sum')),
   );
   return best(
@@ -37,6 +38,9 @@ function chooseTotal(totals: Column[], hasQuantity: boolean): Column[] {
 export function chooseOrderDetails(columns: Column[]): Choice {
   const holding = (field: ImportField): Column[] =>
     columns.filter(column => column.field === field);
+  // An "Old balance" is not this order's.
+  const amounts = (field: ImportField): Column[] =>
+    holding(field).filter(({party}) => party !== 'alternate');
   const namesOrder = ({words}: Column): boolean => words.includes('order');
   return {
     orderRef: best(
@@ -51,16 +55,16 @@ export function chooseOrderDetails(columns: Column[]): Choice {
     ),
     payment: columns.filter(tellsPayment),
     codAmount: best(
-      holding('codAmount'),
+      amounts('codAmount'),
       column =>
         2 * Number(isMarked(column, 'cod')) +
         Number(column.topics.includes('total')),
     ),
     total: chooseTotal(
-      holding('total'),
+      amounts('total'),
       columns.some(column => isMarked(column, 'quantity')),
     ),
-    advance: holding('advance').slice(0, 1),
+    advance: amounts('advance').slice(0, 1),
     note: holding('note').slice(0, 1),
   };
 }

@@ -87,7 +87,7 @@ export const PARTY_WORDS = [
   [
     'alternate',
     words(`alternate alternative alt other secondary business work office permanent
-      old previous emergency वैकल्पिक दूसरा स्थायी स्थाई पुराना`),
+      old previous emergency ref reference वैकल्पिक दूसरा स्थायी स्थाई पुराना`),
   ],
   [
     'receiver',
@@ -104,6 +104,7 @@ export const OTHER_THINGS = words(`email mail ip web website instagram insta
   sku hsn design saree brand file
   date day days time label tax gst gstin kyc country method status flag instruction
   instructions discount coupon refund refunded subtotal charge charges fee unit
+  pcs pieces stock wallet addon addons codextra postage packing
   weight grams insurance declared quantity qty bank account transaction tracking awb
   father husband mother phonetic yomi prefix suffix nickname same verified ईमेल
   सामान पिता पति तारीख दिनांक`);
@@ -122,13 +123,17 @@ export const MARKS = {
   mobile: words('mobile mob mo mbl cell मोबाइल मोबाईल मो'),
   employer: words('organization organisation'),
   courier: words('courier carrier transport transporter logistics partner'),
-  carriage: words('delivery shipping destination dest drop डिलीवरी'),
   cod: words('cod vpp collect collectible collectable'),
   wholeOrder: words('order grand outstanding'),
   sum: words('total totalcost payable net final invoice kul कुल'),
   price: words('price कीमत'),
   quantity: words('quantity qty pcs मात्रा'),
 };
+
+/** A header of only these may hold a courier, a day, a docket or an address. */
+export const CARRIAGE_WORDS = words(
+  'delivery shipping destination dest drop no number डिलीवरी',
+);
 
 /** These add nothing to a header, and take nothing from it. */
 export const FILLERS =

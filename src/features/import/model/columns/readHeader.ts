@@ -1,5 +1,11 @@
 import type {ImportField} from '@/entities/column-mapping/model/columnMapping';
-import {MARKS, OTHER_THINGS, PARTY_WORDS, TOPIC_WORDS} from './headerWords';
+import {
+  CARRIAGE_WORDS,
+  MARKS,
+  OTHER_THINGS,
+  PARTY_WORDS,
+  TOPIC_WORDS,
+} from './headerWords';
 import {isKnownWord, splitHeader} from './splitHeader';
 
 export type Party = (typeof PARTY_WORDS)[number][0] | 'unnamed';
@@ -77,9 +83,8 @@ export function readHeader(fullText: string): Header {
   if (isOtherThing) {
     return {...header, topics: topics.filter(topic => topic === 'payment')};
   }
-  // "Delivery" alone may hold a courier, a day or an address. Its cells will tell.
   const namesSomeone =
-    party !== 'unnamed' && !subject.every(word => MARKS.carriage.has(word));
+    party !== 'unnamed' && !subject.every(word => CARRIAGE_WORDS.has(word));
   if (topics.length === 0 && isClear && namesSomeone) {
     return {...header, isOnlyParty: true, topics: ['phone', 'name', 'line']};
   }
