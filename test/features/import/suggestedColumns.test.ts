@@ -98,6 +98,18 @@ it.each(['Street / Nagar', 'Dak ghar', 'Thana', 'P.O.', 'Near'])(
   },
 );
 
+it.each(['Where', 'Place'])(
+  'finds the street under "%s", before an Address 2',
+  async header => {
+    const {addresses} = await readLines(
+      `Name,${header},Address 2,City,PIN,Phone`,
+      'Asha Rao,12 MG Road,Camp,Pune,411001,9822014563',
+    );
+
+    expect(addresses).toEqual([{...ASHA, line2: 'Camp'}]);
+  },
+);
+
 it('never gives a customer the phone that is on every row', async () => {
   const {addresses} = await readLines(
     'Name,Address,City,PIN,Consignee Mobile,Customer Mobile',

@@ -128,6 +128,10 @@ export function looksLikeAddress(cell: string): boolean {
   return (hasParts && !LINK_OR_TIME.test(cell)) || hasPin(cell);
 }
 
+export function looksLikeStreet(cell: string): boolean {
+  return looksLikeAddress(cell) && hasAddressWord(cell);
+}
+
 export function looksLikeReference(cell: string): boolean {
   return REFERENCE.test(plainDigits(cell)) && !DATE.test(cell);
 }

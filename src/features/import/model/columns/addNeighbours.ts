@@ -1,15 +1,13 @@
 import {mostly} from '../tally';
 import {
   countWords,
-  hasAddressWord,
   hasWord,
-  looksLikeAddress,
   looksLikeName,
+  looksLikeStreet,
   namesGoods,
 } from '../cellKinds';
-import type {Choice} from './chooseReceiver';
+import {startsAddress, type Choice} from './chooseReceiver';
 import type {Column} from './describeColumns';
-import {isMarked} from './readHeader';
 
 function holdsSingleWords({sample}: Column): boolean {
   return mostly(sample, cell => looksLikeName(cell) && countWords(cell) <= 1);
@@ -55,12 +53,10 @@ function widenAddress(choice: Choice, unheaded: Column[]): Column[] {
 /** A form may name its landmark, and ask for the street with "Where do we send it?". */
 function withUnnamedStreet(lines: Column[], free: Column[]): Column[] {
   const hasOnlyParts = lines.every(
-    column => column.field === 'line' && !isMarked(column, 'wholeAddress'),
+    column => column.field === 'line' && !startsAddress(column),
   );
-  const isStreet = (cell: string): boolean =>
-    looksLikeAddress(cell) && hasAddressWord(cell);
   const streets = free.filter(
-    ({sample}) => hasOnlyParts && mostly(sample, isStreet),
+    ({sample}) => hasOnlyParts && mostly(sample, looksLikeStreet),
   );
   return [
     ...streets.filter(({index}) => index + 1 === lines[0]?.index),

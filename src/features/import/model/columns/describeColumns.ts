@@ -17,6 +17,7 @@ import {
   looksLikePhone,
   looksLikePin,
   looksLikeReference,
+  looksLikeStreet,
 } from '../cellKinds';
 import {columnCells} from '../file/grid';
 import type {Table} from './findTable';
@@ -79,6 +80,9 @@ function benefitOfDoubt(
   if (topics.length > 1) {
     // "City & PIN" goes with the address, which is split later.
     return mostly(sample, isNumber) ? topic : 'line';
+  }
+  if (topic === 'city' && mostly(sample, looksLikeStreet)) {
+    return 'line';
   }
   if (topic === 'line' && header.words.at(-1) === 'id') {
     return undefined;
