@@ -23,6 +23,7 @@ it.each([
   ['Payment,Total', 'Cash on delivery,1450'],
   ['Payment,Total Cost', 'COD,1450'],
   ['भुगतान,रकम', 'कैश ऑन डिलीवरी,१४५०'],
+  ['Gateway,Total', 'Cash on Delivery (COD),1450'],
   ['COD,Amount', 'Yes,1450'],
   ['COD,Amount', '1,1450'],
   ['Payment,Total,Advance', 'COD,2000,550'],

@@ -51,6 +51,7 @@ it.each([
   ['Order State', 'Packed'],
   ['Order No', '560001'],
   ['Line No', '1'],
+  ['Line: Title', 'Cotton Kurti'],
   ['Ref name', 'Sonu Pal'],
   ['Shipping no', '9314520678'],
   ['Delivery Person Name', 'Sonu Pal'],
@@ -109,6 +110,15 @@ it.each(['Where', 'Place'])(
     expect(addresses).toEqual([{...ASHA, line2: 'Camp'}]);
   },
 );
+
+it('takes "Their phone" over "Your phone" in a gift form', async () => {
+  const {addresses} = await readLines(
+    `Your phone,${HEADER.replace('Phone', 'Their phone')}`,
+    `9314520678,${ASHA_ROW}`,
+  );
+
+  expect(addresses).toEqual([ASHA]);
+});
 
 it('never gives a customer the phone that is on every row', async () => {
   const {addresses} = await readLines(

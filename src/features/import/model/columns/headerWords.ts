@@ -96,7 +96,7 @@ export const PARTY_WORDS = [
   [
     'receiver',
     words(`shipping ship to delivery deliver receiver recipient consignee
-      addressee destination dest drop प्राप्तकर्ता पाने पानेवाले डिलीवरी`),
+      addressee their destination dest drop प्राप्तकर्ता पाने पानेवाले डिलीवरी`),
   ],
   ['buyer', words('buyer purchaser employee खरीदार')],
   ['customer', words('customer cust client party ms grahak ग्राहक कस्टमर पार्टी')],

@@ -63,6 +63,13 @@ function withoutAside(text: string, words: string[]): string[] {
   return topicsOf(front).length > 0 ? front : words;
 }
 
+function namesOtherThing(words: string[]): boolean {
+  const [first, second = '1'] = words;
+  // "Line 2" is part of an address, but "Line title" is an order's item.
+  const isOrderLine = first === 'line' && !Number(second);
+  return hasAny(words, OTHER_THINGS) || words.at(-1) === 'type' || isOrderLine;
+}
+
 export function readHeader(fullText: string): Header {
   const text = fullText.slice(0, MAX_HEADER_CHARS);
   const words = splitHeader(text);
@@ -71,8 +78,7 @@ export function readHeader(fullText: string): Header {
     ? 'receiver'
     : partyOf(words.every(isKnownWord) ? words : subject);
   const isClear = subject.length > 0 && subject.every(isKnownWord);
-  const isOtherThing =
-    hasAny(subject, OTHER_THINGS) || subject.at(-1) === 'type';
+  const isOtherThing = namesOtherThing(subject);
   const header = {words, party, isClear, isOtherThing, isOnlyParty: false};
   const topics = topicsOf(subject);
 

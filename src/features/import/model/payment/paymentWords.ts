@@ -26,7 +26,8 @@ const PAYMENT_WORDS: [PaymentWord, RegExp][] = [
 
 export const YES = /^(yes|y|true|1|haan|हाँ|हां)$/i;
 
-const ONLY_MODE = /^(c\.?o\.?d|cash on delivery|pre[ -]?paid)(rs|[^a-z])*$/i;
+const ONLY_MODE =
+  /^(c\.?o\.?d|cash on delivery|pre[ -]?paid)(rs|cod|[^a-z])*$/i;
 
 /** "COD" or "COD 1450", but not a remark that mentions it. */
 export function isOnlyPaymentMode(cell: string): boolean {
