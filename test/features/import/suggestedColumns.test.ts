@@ -50,6 +50,8 @@ it.each([
   ['Customer ID', '7012345678'],
   ['Order State', 'Packed'],
   ['Order No', '560001'],
+  ['Delivery Code', '560001'],
+  ['Shipping Code', 'flat_rate'],
   ['Line No', '1'],
   ['Line: Title', 'Cotton Kurti'],
   ['Ref name', 'Sonu Pal'],

@@ -83,7 +83,10 @@ function choosePlace(columns: Column[]): Choice {
     line: chooseLines(columns),
     city: [town, district].filter(column => column !== undefined),
     state: candidates(columns, 'state').slice(0, 1),
-    pin: candidates(columns, 'pin').slice(0, 1),
+    // A header that says "PIN" beats a mere "Delivery code".
+    pin: candidates(columns, 'pin')
+      .sort((a, b) => Number(a.isOnlyParty) - Number(b.isOnlyParty))
+      .slice(0, 1),
     company: candidates(columns, 'company')
       .filter(({isClear}) => isClear)
       .slice(0, 1),

@@ -109,7 +109,7 @@ function likelyTopics(header: Header): ImportField[] {
     !header.words.includes('address');
   const isAboutCourier = isMarked(header, 'courier');
   const seeming: Partial<Record<ImportField, boolean>> = {
-    // "Building name", "Courier name", "Delivery"
+    // "Building name", "Courier name"
     name: isPlaceName || isAboutCourier,
     company: isAboutCourier,
     // "Courier phone", but not "Phone for courier"

@@ -23,7 +23,7 @@ const ROWS_TO_SEARCH = 15;
 /** A row that names this many fields is the header, whatever lies below it. */
 const SURE_HEADER_COUNT = 4;
 const TOTALS_WORD =
-  /^((grand|sub|net|page|\w*day(.s)?|daily|(week|month)(ly)?)[ -]?)?(totals?|sum|kul\b|कुल|योग|टोटल|एकूण)( (for|of) .*)?/i;
+  /^((grand|sub|net|page|day|daily|(week|month)(ly)?)[ -]?)?(totals?|sum|kul\b|कुल|योग|टोटल|एकूण)( (for|of) .*)?/i;
 const TOTALS_REST =
   /^(orders?|amount|parcels?|articles?|packets?|sales?|cod|qty|rs|योग|राशि|रकम|ऑर्डर|\P{L})*$/iu;
 
