@@ -30,6 +30,7 @@ export const BINA = {
   phone: '8130276541',
   doubts: [],
 };
+export const BOTH = {addresses: [ASHA, BINA], failures: []};
 
 export function textFile(...lines: string[]): Uint8Array {
   return Uint8Array.from(Buffer.from(lines.join('\n')));
