@@ -11,7 +11,10 @@ export const WELL_FORMED_PIN = /^[1-9]\d{5}$/;
 const PIN_IN_FIELD = /(?<!\d)[1-9]\d\d[ ,.-]?\d{3}(?!\d)/g;
 const NOT_DIGITS = /\D/g;
 
-function conflictOf(record: PinRef, place: WrittenPlace): DoubtReason | null {
+export function conflictOf(
+  record: PinRef,
+  place: WrittenPlace,
+): DoubtReason | null {
   const writtenState = findState(place.state);
   const state = writtenState ?? findCity(place.city)?.state;
   if (state === undefined || statesOf(record).includes(state)) {

@@ -1,4 +1,4 @@
-import {findCity} from '@/entities/address/model/cities';
+import {conflictOf} from '@/entities/address/model/checkPin';
 import type {PinDirectory, PinRef} from '@/entities/address/model/pinDirectory';
 import {splitAddress} from '@/entities/address/model/split/splitAddress';
 import type {ImportField} from '@/entities/column-mapping/model/columnMapping';
@@ -103,10 +103,9 @@ const scoreCity: Score = (column, {rows, pins, choice}) => {
     towns,
     ({name, place}) => isCity(name) || namesTown(name, place),
   );
-  const areElsewhere = mostly(towns, ({name, place}) => {
-    const state = findCity(name)?.state;
-    return Boolean(state && place && state !== place.state);
-  });
+  const areElsewhere = mostly(towns, ({name, place}) =>
+    Boolean(place && conflictOf(place, {city: name, state: ''})),
+  );
   return mostly(column.sample, looksLikeName) && !areElsewhere ? agreeing : 0;
 };
 
