@@ -30,17 +30,20 @@ it('keeps an order whose remark only speaks of cancelling', async () => {
   await expectText('Import 2 orders');
 });
 
-it('keeps an order that has one cancelled item among others', async () => {
-  await openImport(
-    textFile(
-      `Order ID,${HEADER},Item status`,
-      `#1001,${ASHA_ROW},Cancelled`,
-      `#1001,${ASHA_ROW},Unshipped`,
-    ),
-  );
+it.each(['Unshipped', ''])(
+  'keeps an order with one item cancelled and one marked "%s"',
+  async status => {
+    await openImport(
+      textFile(
+        `Order ID,${HEADER},Item status`,
+        `#1001,${ASHA_ROW},Cancelled`,
+        `#1001,${ASHA_ROW},${status}`,
+      ),
+    );
 
-  await expectText('Import 1 order');
-});
+    await expectText('Import 1 order');
+  },
+);
 
 it('imports cancelled orders when the seller asks for them', async () => {
   await openImport(ordersWhereBinaHas('Status', 'Cancelled'));
